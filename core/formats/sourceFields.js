@@ -1,0 +1,1 @@
+export const removeStaleSourceFields = (previousQso, qso) => qso.sourceFields

@@ -1,0 +1,31 @@
+import { findAreaCenter, findMunicipality } from '../municipalities/index.js'
+import { normalizeText } from '../text.js'
+import { parseCoordinates } from './coordinates.js'
+import { getGridCenter } from './grids.js'
+
+function findQthCenter(qth) {
+  return getGridCenter(qth) ?? findMunicipality(qth)
+}
+
+/**
+ * Returns the most precise `{ lat, lon }` that a station's text fields give without a network, or null.
+ * `qth` may hold coordinates, a grid locator or a Japanese address.
+ */
+export function resolvePosition({ qth, grid, areaCode }) {
+  const qthText = normalizeText(qth ?? '')
+  const gridCenter = grid ? getGridCenter(grid) : null
+  // A 6-character locator is smaller than most municipalities; a 4-character locator is larger than any.
+  const position =
+    (qthText && parseCoordinates(qthText)) ||
+    (grid?.length >= 6 && gridCenter) ||
+    (qthText && findQthCenter(qthText)) ||
+    (areaCode && findAreaCenter(areaCode)) ||
+    gridCenter
+  return position && { lat: position.lat, lon: position.lon }
+}
+
+/** Tests whether `lat` and `lon` are the centre of the station's municipality, area or grid square. */
+export function isApproximatePosition({ qth, grid, areaCode, lat, lon }) {
+  const centers = [qth && findQthCenter(qth), grid && getGridCenter(grid), areaCode && findAreaCenter(areaCode)]
+  return centers.some((center) => center && center.lat === lat && center.lon === lon)
+}

@@ -1,0 +1,3 @@
+export const findMunicipality = () => null
+export const findAreaCenter = () => null
+export const normalizeAreaCode = (text) => text.trim()

@@ -1,0 +1,97 @@
+import { getBand, normalizeFrequency } from '../bands.js'
+import { normalizeCallsign } from '../callsigns.js'
+import { resolveCountry } from '../countries/index.js'
+import { roundCoordinate } from '../geo/coordinates.js'
+import { calculateDistanceKm } from '../geo/distance.js'
+import { normalizeGrid } from '../geo/grids.js'
+import { isApproximatePosition, resolvePosition } from '../geo/positions.js'
+import { normalizeReport } from '../modes.js'
+import { normalizeAreaCode } from '../municipalities/index.js'
+import { resolveQslSent } from './qslStates.js'
+import { getMyLocation, getTheirLocation } from './qsoFields.js'
+
+function trimText(text) {
+  return text.trim()
+}
+
+/** Returns the normalized `text`, or null if it is blank. SQLite and PostgreSQL text cannot hold U+0000. */
+function cleanText(text, normalizeValue = trimText) {
+  if (!text) return null
+  return normalizeValue(text.includes('\0') ? text.replaceAll('\0', '') : text) || null
+}
+
+function getPosition(location) {
+  if (location.lat == null || location.lon == null) return resolvePosition(location)
+  return { lat: roundCoordinate(location.lat), lon: roundCoordinate(location.lon) }
+}
+
+/**
+ * Builds the content of a Qso (`QSO_CONTENT_FIELDS`) from typed or imported `input`, without validating it.
+ * `input.callsign` and `input.datetimeUtc` (ISO, with milliseconds) are required.
+ * Band, country, coordinates and `qslSent` are derived where `input` lacks them; the distance is always derived.
+ */
+export function buildQso(input) {
+  const callsign = normalizeCallsign(input.callsign)
+  const frequencyMhz = cleanText(input.frequencyMhz, normalizeFrequency)
+  const qslRoute = input.qslRoute ?? 'none'
+  const qslSent = resolveQslSent({ qslRoute, qslSent: input.qslSent })
+  const qslRcvd = Boolean(input.qslRcvd)
+
+  const theirQth = cleanText(input.theirQth)
+  const theirAreaCode = cleanText(input.theirAreaCode, normalizeAreaCode)
+  const theirGrid = cleanText(input.theirGrid, normalizeGrid)
+  const theirPosition = getPosition({
+    qth: theirQth,
+    areaCode: theirAreaCode,
+    grid: theirGrid,
+    lat: input.theirLat,
+    lon: input.theirLon
+  })
+
+  const myQth = cleanText(input.myQth)
+  const myAreaCode = cleanText(input.myAreaCode, normalizeAreaCode)
+  const myGrid = cleanText(input.myGrid, normalizeGrid)
+  const myPosition = getPosition({ qth: myQth, areaCode: myAreaCode, grid: myGrid, lat: input.myLat, lon: input.myLon })
+
+  return {
+    callsign,
+    datetimeUtc: input.datetimeUtc,
+    frequencyMhz,
+    band: getBand(frequencyMhz) ?? input.band ?? null,
+    mode: input.mode ?? 'other',
+    submode: cleanText(input.submode),
+    rstSent: cleanText(input.rstSent, normalizeReport),
+    rstRcvd: cleanText(input.rstRcvd, normalizeReport),
+    name: cleanText(input.name),
+    theirQth,
+    theirAreaCode,
+    theirGrid,
+    theirLat: theirPosition?.lat ?? null,
+    theirLon: theirPosition?.lon ?? null,
+    country: input.country ?? resolveCountry(callsign)?.name ?? null,
+    myCallsign: cleanText(input.myCallsign, normalizeCallsign),
+    myQth,
+    myAreaCode,
+    myGrid,
+    myLat: myPosition?.lat ?? null,
+    myLon: myPosition?.lon ?? null,
+    myAltitudeM: input.myAltitudeM ?? null,
+    weather: cleanText(input.weather),
+    distanceKm: myPosition && theirPosition ? calculateDistanceKm(myPosition, theirPosition) : null,
+    radioPresetId: input.radioPresetId ?? null,
+    antennaPresetId: input.antennaPresetId ?? null,
+    powerW: input.powerW ?? null,
+    qslRoute,
+    qslSent,
+    qslSentDate: qslSent === 'sent' ? (input.qslSentDate ?? null) : null,
+    qslRcvd,
+    qslRcvdDate: qslRcvd ? (input.qslRcvdDate ?? null) : null,
+    remarks: cleanText(input.remarks),
+    sourceFields: input.sourceFields ?? null
+  }
+}
+
+/** Tests whether either end of the contact's distance is the centre of a municipality or grid square. */
+export function isApproximateDistance(qso) {
+  return isApproximatePosition(getMyLocation(qso)) || isApproximatePosition(getTheirLocation(qso))
+}
