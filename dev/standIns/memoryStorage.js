@@ -1,0 +1,12 @@
+export function createMemoryStorage() {
+  const valuesByKey = new Map()
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    async setItem(key, value) {
+      valuesByKey.set(key, value)
+    },
+    async removeItem(key) {
+      valuesByKey.delete(key)
+    }
+  }
+}

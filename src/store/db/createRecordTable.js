@@ -1,0 +1,58 @@
+import { reviseRecord } from '@yamabiko/core'
+
+/**
+ * Returns the reads and writes that the synced tables share. Columns have the names of the record's fields.
+ * `derivedColumns` maps each device-only column to a function of the record; it is null for a tombstone.
+ */
+export function createRecordTable({ tableName, fieldNames, booleanFields = [], jsonFields = [], derivedColumns = {} }) {
+  const columnNames = [...fieldNames, ...Object.keys(derivedColumns)]
+  const deriveFunctions = Object.values(derivedColumns)
+  const allBooleanFields = ['deleted', ...booleanFields]
+  const updatedColumnNames = [...columnNames, 'isPending'].filter((columnName) => columnName !== 'id')
+
+  // The rows are bound as one JSON array, so one statement writes any number of them.
+  // `->>` converts a JSON boolean to 0 or 1 and a JSON object to its text.
+  const upsertSql = `
+    INSERT INTO ${tableName} (${columnNames.join(', ')}, isPending)
+    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')}, ? FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updatedColumnNames.map((name) => `${name} = excluded.${name}`).join(', ')}`
+
+  function encodeRecord(record) {
+    const values = fieldNames.map((fieldName) => record[fieldName])
+    for (const deriveValue of deriveFunctions) values.push(record.deleted ? null : deriveValue(record))
+    return values
+  }
+
+  function decodeRow(row) {
+    for (const fieldName of allBooleanFields) row[fieldName] = Boolean(row[fieldName])
+    for (const fieldName of jsonFields) row[fieldName] = JSON.parse(row[fieldName])
+    return row
+  }
+
+  /** Returns whole records. `clause` is the SQL after the table name, such as `WHERE deleted = 0 LIMIT ?`. */
+  async function selectRecords(executor, clause, parameters) {
+    const rows = await executor.query(`SELECT ${fieldNames.join(', ')} FROM ${tableName} ${clause}`, parameters)
+    return rows.map(decodeRow)
+  }
+
+  /** Returns the stored records among `ids`, tombstones included, in no particular order. */
+  function getRecords(executor, ids) {
+    return selectRecords(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)])
+  }
+
+  /** Inserts or replaces `records` as given; an omitted field becomes null. Pulled records pass `isPending: false`. */
+  async function writeRecords(executor, records, { isPending = true } = {}) {
+    await executor.query(upsertSql, [Number(isPending), JSON.stringify(records.map(encodeRecord))])
+  }
+
+  /** Deletes or restores the records with `ids`. Either is an edit with a greater `updatedAt`. */
+  async function setDeleted(transaction, ids, deleted) {
+    const records = await getRecords(transaction, ids)
+    const revisedRecords = records
+      .filter((record) => record.deleted !== deleted)
+      .map((record) => reviseRecord(record, { deleted }))
+    await writeRecords(transaction, revisedRecords)
+  }
+
+  return { tableName, selectRecords, getRecords, writeRecords, setDeleted }
+}

@@ -1,0 +1,4 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const entitlementSlice = createSlice({ name: 'entitlement', initialState: {}, reducers: {} })
+export const selectIsPremium = () => false

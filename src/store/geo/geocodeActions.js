@@ -1,0 +1,2 @@
+export const geocodeQso = () => () => {}
+export const geocodeStationProfile = () => () => {}
