@@ -1,0 +1,66 @@
+import { getLocalDate, parseTypedDate } from '@yamabiko/core'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Calendar } from 'react-native-paper-dates'
+
+import { useStyles } from '../styles/useStyles.js'
+import { BottomSheet } from './BottomSheet.jsx'
+import { IconButton } from './IconButton.jsx'
+import './registerPickerTranslations.js'
+import { ASCII_INPUT_PROPS, TextField } from './TextField.jsx'
+
+// ADIF's earliest date is in 1930.
+const FIRST_YEAR = 1930
+
+/** A date that is typed or chosen from a calendar. `value` is the text; `parseTypedDate` reads it. */
+export function DateField({ label, value, onChangeText, ...fieldProps }) {
+  const styles = useStyles(createStyles)
+  const { t, i18n } = useTranslation()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const date = parseTypedDate(value)
+
+  function selectDate(selection) {
+    setIsPickerOpen(false)
+    onChangeText(getLocalDate(selection.date))
+  }
+
+  return (
+    <>
+      <TextField
+        {...ASCII_INPUT_PROPS}
+        keyboardType="number-pad"
+        label={label}
+        value={value}
+        onChangeText={onChangeText}
+        textVariant="mono"
+        placeholder="YYYY-MM-DD"
+        maxLength={11}
+        accessory={
+          <IconButton
+            icon="calendar"
+            label={t('common.openCalendar', { label })}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        }
+        {...fieldProps}
+      />
+      {isPickerOpen && (
+        <BottomSheet title={label} onDismiss={() => setIsPickerOpen(false)}>
+          <View style={styles.calendar}>
+            <Calendar
+              locale={i18n.language}
+              mode="single"
+              startYear={FIRST_YEAR}
+              endYear={new Date().getFullYear() + 1}
+              date={date ? new Date(`${date}T12:00:00`) : undefined}
+              onChange={selectDate}
+            />
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  )
+}
+
+const createStyles = ({ colors }) => ({ calendar: { height: 420, flexShrink: 1, backgroundColor: colors.surface } })

@@ -1,0 +1,45 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Menu, useTheme } from 'react-native-paper'
+
+import { Icon } from './Icon.jsx'
+import { IconButton } from './IconButton.jsx'
+
+/** The header's menu of further actions. Each of `items` is `{ icon, label, isDestructive, onPress }`. */
+export function OverflowMenu({ items }) {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  const [isOpen, setIsOpen] = useState(false)
+
+  function selectItem(item) {
+    setIsOpen(false)
+    item.onPress()
+  }
+
+  return (
+    <Menu
+      visible={isOpen}
+      anchorPosition="bottom"
+      overlayAccessibilityLabel={t('common.close')}
+      onDismiss={() => setIsOpen(false)}
+      anchor={
+        <IconButton
+          icon="dots-vertical"
+          label={t('common.moreActions')}
+          color="onHeader"
+          onPress={() => setIsOpen(true)}
+        />
+      }
+    >
+      {items.map((item) => (
+        <Menu.Item
+          key={item.label}
+          title={item.label}
+          titleStyle={item.isDestructive && { color: colors.error }}
+          leadingIcon={() => <Icon name={item.icon} color={item.isDestructive ? 'error' : 'secondaryText'} />}
+          onPress={() => selectItem(item)}
+        />
+      ))}
+    </Menu>
+  )
+}
