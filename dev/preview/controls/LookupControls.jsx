@@ -1,0 +1,3 @@
+export function LookupControls() {
+  return null
+}

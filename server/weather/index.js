@@ -1,0 +1,3 @@
+export const SETTINGS_SHAPE = {}
+export const createProviders = () => ({})
+export async function registerRoutes() {}

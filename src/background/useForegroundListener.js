@@ -1,0 +1,13 @@
+import { useEffect, useEffectEvent } from 'react'
+import { AppState } from 'react-native'
+
+/** Calls `listener` each time that the app returns to the foreground. */
+export function useForegroundListener(listener) {
+  const notifyListener = useEffectEvent(listener)
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') notifyListener()
+    })
+    return () => subscription.remove()
+  }, [])
+}

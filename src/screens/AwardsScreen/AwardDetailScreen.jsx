@@ -1,0 +1,3 @@
+export function AwardDetailScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ExportSettingsRow() {
+  return null
+}

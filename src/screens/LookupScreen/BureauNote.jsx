@@ -1,0 +1,3 @@
+export function BureauNote() {
+  return null
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { useStyles } from '../../styles/useStyles.js'
+import { Card, MISSING_VALUE, Text } from '../../ui/index.js'
+import { QsoMap } from '../components/map/QsoMap.jsx'
+import { getDistanceLabel } from '../components/qsoLabels.js'
+import { useFormatters } from '../hooks/useFormatters.js'
+
+export function DistanceCard({ qso }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const formatters = useFormatters()
+  const myLocation = qso.myQth ?? qso.myGrid
+  const theirLocation = qso.theirQth ?? qso.theirGrid
+  return (
+    <Card style={styles.card}>
+      <QsoMap qso={qso} />
+      <View accessible style={styles.caption}>
+        <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.path}>
+          {myLocation && theirLocation ? `${myLocation} → ${theirLocation}` : t('common.fields.distance')}
+        </Text>
+        <Text variant="monoStrong">{getDistanceLabel(qso, t, formatters) ?? MISSING_VALUE}</Text>
+      </View>
+    </Card>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  card: { padding: 0, gap: 0 },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md
+  },
+  path: { flexGrow: 1, flexShrink: 1 }
+})

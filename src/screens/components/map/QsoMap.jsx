@@ -1,0 +1,3 @@
+export function QsoMap() {
+  return null
+}
