@@ -5,6 +5,7 @@ import createLookupCache from './004-createLookupCache.js'
 import createSyncState from './005-createSyncState.js'
 import indexQslCards from './006-indexQslCards.js'
 import indexAwards from './007-indexAwards.js'
+import createGeocodeCache from './008-createGeocodeCache.js'
 
 /** Each migration is a list of SQL statements. `PRAGMA user_version` counts the applied ones. Append only. */
 export const MIGRATIONS = [
@@ -14,5 +15,6 @@ export const MIGRATIONS = [
   createLookupCache,
   createSyncState,
   indexQslCards,
-  indexAwards
+  indexAwards,
+  createGeocodeCache
 ]
