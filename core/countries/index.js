@@ -1,6 +1,4 @@
-export const getBaseCallsign = (callsign) => callsign.split('/').sort((a, b) => b.length - a.length)[0]
-export const resolveCountry = () => null
-export const getCountryLabel = (countryName) => countryName
-export const getCallArea = () => null
-export const isJapaneseCallsign = (callsign) => /^(J[A-S]|[78][J-N])/.test(getBaseCallsign(callsign))
-export const isPortableCallsign = (callsign) => callsign.includes('/')
+export { CALL_AREAS, getCallArea, getCallAreaLabel } from './callAreas.js'
+export { getBaseCallsign, isJapaneseCallsign, isPortableCallsign, isSeaOrAirCallsign } from './callsignParts.js'
+export { findCountry, getCountryLabel, listCountries } from './countryTable.js'
+export { resolveCountry } from './resolveCountry.js'
