@@ -2,7 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 
 import { createBackendClient } from './apis/createBackendClient.js'
-import { storeApi } from './apis/storeApi.js'
+import { remoteApi, storeApi } from './apis/storeApi.js'
 import { openDatabase } from './db/openDatabase.js'
 import { entitlementSlice } from './entitlement/entitlementSlice.js'
 import { entrySlice } from './entry/entrySlice.js'
@@ -33,7 +33,7 @@ async function createPersistedReducer(storage, onWriteError) {
     timeout: 0,
     writeFailHandler: onWriteError
   }
-  return persistReducer(persistConfig, combineSlices(storeApi, runtimeSlice, syncSlice, ...PERSISTED_SLICES))
+  return persistReducer(persistConfig, combineSlices(storeApi, remoteApi, runtimeSlice, syncSlice, ...PERSISTED_SLICES))
 }
 
 /**
@@ -55,7 +55,7 @@ export async function openStore(services) {
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, database, backend } },
         serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] }
-      }).concat(storeApi.middleware)
+      }).concat(storeApi.middleware, remoteApi.middleware)
   })
 
   store.dispatch(setDeviceLanguage(services.locale.getLanguage()))

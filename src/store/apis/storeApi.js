@@ -22,6 +22,17 @@ export const storeApi = createApi({
   endpoints: () => ({})
 })
 
+/**
+ * The API for endpoints that wait on the network. RTK Query defers tag invalidation while any request of the same
+ * API is pending, so a slow request in `storeApi` would keep a saved contact out of every list until it ended.
+ */
+export const remoteApi = createApi({
+  reducerPath: 'remoteApi',
+  baseQuery: runOperation,
+  keepUnusedDataFor: 0,
+  endpoints: () => ({})
+})
+
 /** Makes an endpoint's `query` from `readRows(executor, argument)`. */
 export function createReadQuery(readRows) {
   return (argument) => (services) => readRows(services.database, argument)
