@@ -12,7 +12,7 @@ export async function startServer({ settings, providers, logStream, extendApp })
   const app = await createServer({ settings, pool, providers, logStream })
   if (migrationNames.length > 0) app.log.info({ migrationNames }, 'Migrations applied')
 
-  async function close() {
+  async function closeServer() {
     await app.close()
     await pool.end()
   }
@@ -20,9 +20,9 @@ export async function startServer({ settings, providers, logStream, extendApp })
   try {
     await extendApp?.(app)
     const url = await app.listen({ host: settings.HOST, port: settings.PORT })
-    return { url, pool, log: app.log, close }
+    return { url, pool, log: app.log, close: closeServer }
   } catch (error) {
-    await close()
+    await closeServer()
     throw error
   }
 }

@@ -1,1 +1,2 @@
-export {}
+export * from './lookupCallsigns.js'
+export * from './lookupResults.js'

@@ -3,6 +3,7 @@ import cors from '@fastify/cors'
 import { createProviders } from '../../server/features.js'
 import { parseSettings } from '../../server/settings.js'
 import { startServer } from '../../server/startServer.js'
+import { startLookupUpstreams } from './startLookupUpstreams.js'
 import { startMailSink } from './startMailSink.js'
 import { startPremiumUpstreams } from './startPremiumUpstreams.js'
 
@@ -13,7 +14,11 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+
  * `{ environment, providers?, registerDevRoutes?(app), close }`; the arguments override what the stand-ins set.
  */
 export async function startServerWithStandIns({ environment, providers, logStream }) {
-  const standIns = { mail: await startMailSink(), premium: await startPremiumUpstreams() }
+  const standIns = {
+    lookup: await startLookupUpstreams(),
+    mail: await startMailSink(),
+    premium: await startPremiumUpstreams()
+  }
   const standInList = Object.values(standIns)
   const mergeProperty = (name) => Object.assign({}, ...standInList.map((standIn) => standIn[name]))
   const closeStandIns = () => Promise.all(standInList.map((standIn) => standIn.close()))
