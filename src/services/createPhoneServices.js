@@ -1,4 +1,4 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import AsyncStorage, { createAsyncStorage } from '@react-native-async-storage/async-storage'
 
 import { createBillingService } from './billing.js'
 import { readConfig } from './config.js'
@@ -15,8 +15,8 @@ export function createPhoneServices() {
   return {
     config,
     database: createDatabaseService(),
-    storage: createAsyncStorage('settings'),
-    // A separate file, which the backup rules exclude.
+    // On iOS only the default instance can be backed up. A named instance is excluded on both platforms.
+    storage: AsyncStorage,
     credentialStorage: createAsyncStorage('credentials'),
     network: createNetworkService(),
     locale: createLocaleService(),
