@@ -1,1 +1,3 @@
-export const getBureauSortKey = (qso) => qso.callsign
+export * from './bureauOrder.js'
+export * from './cardEdits.js'
+export * from './reminderTimes.js'

@@ -7,7 +7,7 @@ import { normalizeGrid } from '../geo/grids.js'
 import { isApproximatePosition, resolvePosition } from '../geo/positions.js'
 import { normalizeReport } from '../modes.js'
 import { normalizeAreaCode } from '../municipalities/index.js'
-import { resolveQslSent } from './qslStates.js'
+import { resolveQslFields } from './qslStates.js'
 import { getMyLocation, getTheirLocation } from './qsoFields.js'
 
 function trimText(text) {
@@ -33,9 +33,7 @@ function getPosition(location) {
 export function buildQso(input) {
   const callsign = normalizeCallsign(input.callsign)
   const frequencyMhz = cleanText(input.frequencyMhz, normalizeFrequency)
-  const qslRoute = input.qslRoute ?? 'none'
-  const qslSent = resolveQslSent({ qslRoute, qslSent: input.qslSent })
-  const qslRcvd = Boolean(input.qslRcvd)
+  const { qslRoute, qslSent, qslSentDate, qslRcvd, qslRcvdDate } = resolveQslFields(input)
 
   const theirQth = cleanText(input.theirQth)
   const theirAreaCode = cleanText(input.theirAreaCode, normalizeAreaCode)
@@ -83,9 +81,9 @@ export function buildQso(input) {
     powerW: input.powerW ?? null,
     qslRoute,
     qslSent,
-    qslSentDate: qslSent === 'sent' ? (input.qslSentDate ?? null) : null,
+    qslSentDate,
     qslRcvd,
-    qslRcvdDate: qslRcvd ? (input.qslRcvdDate ?? null) : null,
+    qslRcvdDate,
     remarks: cleanText(input.remarks),
     sourceFields: input.sourceFields ?? null
   }

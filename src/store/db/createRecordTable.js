@@ -30,19 +30,38 @@ export function createRecordTable({ tableName, fieldNames, booleanFields = [], j
   }
 
   /** Returns whole records. `clause` is the SQL after the table name, such as `WHERE deleted = 0 LIMIT ?`. */
-  async function selectRecords(executor, clause, parameters) {
-    const rows = await executor.query(`SELECT ${fieldNames.join(', ')} FROM ${tableName} ${clause}`, parameters)
+  async function selectRecords(executor, clause, parameters, selectedFields = fieldNames) {
+    const rows = await executor.query(`SELECT ${selectedFields.join(', ')} FROM ${tableName} ${clause}`, parameters)
     return rows.map(decodeRow)
   }
 
-  /** Returns the stored records among `ids`, tombstones included, in no particular order. */
-  function getRecords(executor, ids) {
-    return selectRecords(executor, 'WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)])
+  /**
+   * Returns the stored records among `ids`, tombstones included, in no particular order.
+   * The optional `selectedFields` narrows them, and must include every boolean and JSON field.
+   */
+  function getRecords(executor, ids, selectedFields) {
+    return selectRecords(
+      executor,
+      'WHERE id IN (SELECT value FROM json_each(?))',
+      [JSON.stringify(ids)],
+      selectedFields
+    )
   }
 
   /** Inserts or replaces `records` as given; an omitted field becomes null. Pulled records pass `isPending: false`. */
   async function writeRecords(executor, records, { isPending = true } = {}) {
     await executor.query(upsertSql, [Number(isPending), JSON.stringify(records.map(encodeRecord))])
+  }
+
+  /** Stores a local edit of existing `records` that affects only `editedColumns`, which may name derived columns. */
+  async function writeColumns(executor, records, editedColumns) {
+    const getters = [...editedColumns, 'id'].map((name) => derivedColumns[name] ?? ((record) => record[name]))
+    const assignments = editedColumns.map((name, index) => `${name} = value ->> ${index}`)
+    await executor.query(
+      `UPDATE ${tableName} SET ${assignments.join(', ')}, isPending = 1
+      FROM json_each(?) WHERE ${tableName}.id = value ->> ${editedColumns.length}`,
+      [JSON.stringify(records.map((record) => getters.map((getValue) => getValue(record))))]
+    )
   }
 
   /** Deletes or restores the records with `ids`. Either is an edit with a greater `updatedAt`. */
@@ -54,5 +73,5 @@ export function createRecordTable({ tableName, fieldNames, booleanFields = [], j
     await writeRecords(transaction, revisedRecords)
   }
 
-  return { tableName, selectRecords, getRecords, writeRecords, setDeleted }
+  return { tableName, selectRecords, getRecords, writeRecords, writeColumns, setDeleted }
 }
