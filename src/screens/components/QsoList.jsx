@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlashList } from '@shopify/flash-list'
 import { useCallback, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { joinSummary } from '../../i18n/createFormatters.js'
-import { GroupHeader, QueryView } from '../../ui/index.js'
+import { GroupHeader } from '../../ui/index.js'
 import { useFormatters } from '../hooks/useFormatters.js'
 import { groupRowsByDay } from './groupRowsByDay.js'
+import { PagedList } from './PagedList.jsx'
 import { QsoRow } from './QsoRow.jsx'
-
-// By default FlashList holds the first visible row in position, which would hide a new contact above it.
-const VISIBLE_CONTENT_POSITION = { disabled: true }
 
 /**
  * Contacts under day headers; a row opens its detail screen. `query` is an infinite query over `selectQsoPage`,
  * and `emptyState` shows when it has no rows. `ref` and any other prop go to the FlashList.
  */
-export function QsoList({ query, emptyState, ...listProps }) {
+export function QsoList({ query, ...listProps }) {
   const navigation = useNavigation()
   const { getDate } = useFormatters()
   const pages = query.data?.pages
@@ -28,30 +25,9 @@ export function QsoList({ query, emptyState, ...listProps }) {
     [openQso]
   )
 
-  function fetchNextPage() {
-    if (query.hasNextPage) query.fetchNextPage()
-  }
-
-  function renderList() {
-    if (items.length === 0) return emptyState
-    return (
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        stickyHeaderIndices={dayIndexes}
-        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        onEndReached={fetchNextPage}
-        onEndReachedThreshold={2}
-        {...listProps}
-      />
-    )
-  }
-
-  return <QueryView query={query}>{renderList}</QueryView>
+  return (
+    <PagedList query={query} items={items} renderItem={renderItem} stickyHeaderIndices={dayIndexes} {...listProps} />
+  )
 }
 
 function DayHeader({ day }) {
