@@ -51,3 +51,8 @@ export function isUnknownStation({ sources }) {
 export function isPartialResult({ sources }) {
   return Object.values(sources).some(({ status }) => status === 'unavailable')
 }
+
+/** True for a non-member and for a member without forwarding. False if JARL's answer is unknown. */
+export function isBureauDeliveryUnlikely({ bureauForwarding }) {
+  return bureauForwarding === false
+}
