@@ -4,7 +4,7 @@ const JAPANESE_PREFIX_PATTERN = /^(J[A-S]|[78][J-N])/
 const AREA_DIGIT_PATTERN = /^\d$/
 const SEA_AND_AIR_SUFFIXES = ['MM', 'AM']
 const PORTABLE_SUFFIXES = ['P', 'M', 'A', 'R', 'LH', ...SEA_AND_AIR_SUFFIXES]
-// Beacon, a number, or a word such as QRP or YOTA. No country prefix consists of three or more letters.
+// Beacon, a number, or a word such as QRP or YOTA, whose first letters must not be read as a country prefix.
 const OTHER_SUFFIX_PATTERN = /^(B|\d+|[A-Z]{3,})$/
 
 function isOperatingSuffix(part) {
