@@ -1,3 +1,4 @@
-export const findMunicipality = () => null
-export const findAreaCenter = () => null
-export const normalizeAreaCode = (text) => text.trim()
+export { findArea, listPrefectures, normalizeAreaCode } from './areaTable.js'
+export { findMunicipality } from './findMunicipality.js'
+export { findAreaCenter, findNearestMunicipalities, listMunicipalities } from './municipalityTable.js'
+export { searchMunicipalities } from './searchMunicipalities.js'
