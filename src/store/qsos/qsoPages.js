@@ -22,7 +22,8 @@ const SQL_BY_QSL_FILTER = {
 
 export const QSL_FILTERS = Object.keys(SQL_BY_QSL_FILTER)
 
-function selectRows(executor, { columns, indexName, conditions, suffix = '' }) {
+/** Reads `columns` of the contacts that are not deleted. Each of `conditions` is `[sql, ...parameters]`. */
+export function selectRows(executor, { columns, indexName, conditions, suffix = '' }) {
   const whereSql = ['deleted = 0', ...conditions.map(([sql]) => sql)].join(' AND ')
   const parameters = conditions.flatMap(([, ...values]) => values)
   return executor.query(`SELECT ${columns} FROM qsos INDEXED BY ${indexName} WHERE ${whereSql} ${suffix}`, parameters)
