@@ -24,8 +24,18 @@ export function resolvePosition({ qth, grid, areaCode }) {
   return position && { lat: position.lat, lon: position.lon }
 }
 
-/** Tests whether `lat` and `lon` are the centre of the station's municipality, area or grid square. */
+/** Rounds the centre of a geocoded town to two decimals (about 1 km), by which `isApproximatePosition` knows it. */
+export function roundToApproximatePosition({ lat, lon }) {
+  return { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 }
+}
+
+/** Tests whether `lat` and `lon` are the centre of the station's municipality, area, grid square or geocoded town. */
 export function isApproximatePosition({ qth, grid, areaCode, lat, lon }) {
-  const centers = [qth && findQthCenter(qth), grid && getGridCenter(grid), areaCode && findAreaCenter(areaCode)]
+  const centers = [
+    qth && findQthCenter(qth),
+    qth && !parseCoordinates(qth) && roundToApproximatePosition({ lat, lon }),
+    grid && getGridCenter(grid),
+    areaCode && findAreaCenter(areaCode)
+  ]
   return centers.some((center) => center && center.lat === lat && center.lon === lon)
 }
