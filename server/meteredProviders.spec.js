@@ -1,0 +1,64 @@
+import { getJson } from '../test/server/getJson.js'
+import { startTestServer } from '../test/server/startTestServer.js'
+
+const POSITION = { lat: 35.6252, lon: 139.2437 }
+const QUOTA_EXCEEDED = { status: 503, error: { code: 'quotaExceeded' } }
+
+const servers = []
+
+async function startServer(environment) {
+  servers.push(await startTestServer({ environment }))
+  return servers.at(-1)
+}
+
+afterEach(async () => {
+  while (servers.length > 0) await servers.pop().close()
+})
+
+const findSydney = (server) => getJson(server, '/geo/forward', { q: 'Sydney' })
+
+test.each([
+  ['/geo/reverse', { MAPBOX_ACCESS_TOKEN: '' }],
+  ['/weather', { WEATHER_API_URL: '' }]
+])('%s answers unavailable with the settings %j', async (path, environment) => {
+  const server = await startServer(environment)
+  expect(await getJson(server, path, POSITION)).toMatchObject({ status: 503, error: { code: 'unavailable' } })
+})
+
+test('concurrent requests to two servers share one daily limit', async () => {
+  const firstServer = await startServer({ GEOCODING_DAILY_LIMIT: '3' })
+  await startServer({ GEOCODING_DAILY_LIMIT: '3', DATABASE_URL: firstServer.databaseUrl })
+  await Promise.all(Array.from({ length: 20 }, (_, index) => findSydney(servers[index % 2])))
+  expect(servers.flatMap((server) => server.standIns.premium.requestUrls)).toHaveLength(3)
+})
+
+test('the daily limit starts again on the next day', async () => {
+  const server = await startServer({ GEOCODING_DAILY_LIMIT: '1' })
+  await findSydney(server)
+  expect(await findSydney(server)).toMatchObject(QUOTA_EXCEEDED)
+  await server.pool.query("UPDATE provider_usage SET day_start = day_start - interval '1 day'")
+  expect(await findSydney(server)).toMatchObject({ status: 200 })
+})
+
+test('the minute limit starts again in the next minute', async () => {
+  const server = await startServer({ GEOCODING_MINUTE_LIMIT: '1' })
+  await findSydney(server)
+  // A start in the future keeps the minute from ending during the test.
+  await server.pool.query("UPDATE provider_usage SET minute_start = now() + interval '1 hour'")
+  expect(await findSydney(server)).toMatchObject(QUOTA_EXCEEDED)
+  await server.pool.query("UPDATE provider_usage SET minute_start = now() - interval '1 minute'")
+  expect(await findSydney(server)).toMatchObject({ status: 200 })
+})
+
+test('weather has a limit of its own', async () => {
+  const server = await startServer({ WEATHER_DAILY_LIMIT: '1' })
+  await findSydney(server)
+  expect(await getJson(server, '/weather', POSITION)).toMatchObject({ status: 200 })
+  expect(await getJson(server, '/weather', POSITION)).toMatchObject(QUOTA_EXCEEDED)
+})
+
+test('one client is refused after 30 geocoding requests in an hour', async () => {
+  const server = await startServer({ RATE_LIMIT_MULTIPLIER: '1' })
+  await Promise.all(Array.from({ length: 30 }, () => findSydney(server)))
+  expect(await findSydney(server)).toMatchObject({ status: 429, error: { code: 'rateLimited' } })
+})
