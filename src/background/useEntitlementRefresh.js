@@ -9,6 +9,8 @@ import { useForegroundListener } from './useForegroundListener.js'
 
 // A longer delay overflows the timer's signed 32-bit integer and fires at once.
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1
+// A timer can fire slightly before the wall clock reaches its target.
+const EXPIRY_MARGIN_MS = 1000
 
 /**
  * Keeps the entitlement current: at launch, on reconnection, in the foreground, at its expiry, and when the store
@@ -31,7 +33,7 @@ export function useEntitlementRefresh() {
 
   // The refresh dispatches an action even offline, so screens evaluate `selectIsPremium` again at the expiry.
   useEffect(() => {
-    const delayMs = expiresAt ? Date.parse(expiresAt) - Date.now() : 0
+    const delayMs = expiresAt ? Date.parse(expiresAt) + EXPIRY_MARGIN_MS - Date.now() : 0
     if (delayMs <= 0 || delayMs > MAX_TIMER_DELAY_MS) return undefined
     const timer = setTimeout(() => refreshEntitlement(), delayMs)
     return () => clearTimeout(timer)

@@ -1,4 +1,4 @@
-import { storeApi } from '../apis/storeApi.js'
+import { remoteApi } from '../apis/storeApi.js'
 import {
   applyPurchase,
   getOffer,
@@ -8,7 +8,7 @@ import {
   restorePurchase
 } from './purchaseFlow.js'
 
-export const entitlementApi = storeApi.injectEndpoints({
+export const entitlementApi = remoteApi.injectEndpoints({
   endpoints: (build) => ({
     getOffer: build.query({ query: () => getOffer }),
     purchaseSubscription: build.mutation({ query: () => purchaseSubscription }),
