@@ -1,3 +1,90 @@
-export function SubscriptionScreen() {
-  return null
+import { useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { useGetOfferQuery } from '../../store/entitlement/entitlementApi.js'
+import { selectIsPremium } from '../../store/entitlement/entitlementSlice.js'
+import { useStyles } from '../../styles/useStyles.js'
+import { IconHeading, Screen, ScrollContent, Text, useSnackbar } from '../../ui/index.js'
+import { ExternalLinks } from '../components/ExternalLinks.jsx'
+import { useServices } from '../hooks/useServices.js'
+import { FeatureList } from './FeatureList.jsx'
+import { SubscriptionActions } from './SubscriptionActions.jsx'
+import { SubscriptionNotice } from './SubscriptionNotice.jsx'
+import { useStoreActions } from './useStoreActions.js'
+
+function getOfferOutcome({ data, isError, isFetching }) {
+  if (isFetching) return null
+  if (isError) return 'billingUnreachable'
+  return data === null ? 'notOnSale' : null
 }
+
+export function SubscriptionScreen({ navigation }) {
+  const styles = useStyles(createStyles)
+  const { t } = useTranslation()
+  const { config } = useServices()
+  const showSnackbar = useSnackbar()
+  const isPremium = useSelector(selectIsPremium)
+  const offerQuery = useGetOfferQuery(undefined, { skip: isPremium })
+  const { runAction, runningAction, outcome } = useStoreActions()
+  const wasPremiumRef = useRef(isPremium)
+  const scrollViewRef = useRef(null)
+
+  // A purchase, a restore or an approved pending payment returns the user to the action that was locked.
+  useEffect(() => {
+    if (isPremium && !wasPremiumRef.current && navigation.isFocused()) {
+      showSnackbar({ message: t('subscription.activated') })
+      navigation.goBack()
+    }
+    wasPremiumRef.current = isPremium
+  }, [isPremium, navigation, showSnackbar, t])
+
+  useEffect(() => {
+    if (outcome) scrollViewRef.current.scrollTo({ y: 0 })
+  }, [outcome])
+
+  return (
+    <Screen
+      title={t('subscription.title')}
+      leadingAction="close"
+      footer={
+        <SubscriptionActions
+          isPremium={isPremium}
+          offerQuery={offerQuery}
+          runningAction={runningAction}
+          onAction={runAction}
+        />
+      }
+    >
+      <ScrollContent ref={scrollViewRef}>
+        <SubscriptionNotice outcome={outcome ?? getOfferOutcome(offerQuery)} />
+        <View style={styles.heading}>
+          <IconHeading
+            icon="image-filter-hdr"
+            tone="accent"
+            title={t('subscription.heading')}
+            message={t('subscription.pitch')}
+          />
+        </View>
+        <FeatureList />
+        <View style={styles.terms}>
+          <Text variant="label" color="secondaryText" isCentered>
+            {t('subscription.renewalTerms')}
+          </Text>
+          <ExternalLinks
+            links={[
+              { label: t('subscription.terms'), url: config.termsUrl },
+              { label: t('subscription.privacy'), url: config.privacyUrl }
+            ]}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  )
+}
+
+const createStyles = ({ spacing }) => ({
+  heading: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  terms: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, marginBottom: -spacing.xl }
+})
