@@ -1,1 +1,8 @@
-export {}
+export { createLogWriter, EXPORT_FORMATS } from './createLogWriter.js'
+export { ENCODINGS } from './encodings.js'
+export { LogRefusal } from './errors.js'
+export { CSV_COLUMN_FIELDS } from './generic/headerNames.js'
+export { checkFileSize, MAX_IMPORT_ROWS } from './limits.js'
+export { createImportPlanner } from './planning/createImportPlanner.js'
+export { countUnsentCards, createRecordBuilder } from './planning/createRecordBuilder.js'
+export { IMPORT_FORMATS, readLog } from './readLog.js'

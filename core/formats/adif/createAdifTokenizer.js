@@ -1,0 +1,122 @@
+import { MAX_SOURCE_LENGTH } from '../limits.js'
+import { MAPPED_TAGS, PROGRAM_ID } from './adifTags.js'
+import { findValueEnd, LOOKAHEAD_LENGTH } from './findValueEnd.js'
+
+const SPECIFIER_PATTERN = /^([^:<,{}]+)(?::\s*(\d+)\s*(?::[^:<]*)?)?$/
+const MAX_CACHED_SPECIFIER_COUNT = 5000
+
+// A space or a line break; after any longer gap the declared length needs a closer look.
+const MAX_SEPARATOR_LENGTH = 2
+
+// A log repeats a few hundred specifiers such as `CALL:6`, so each is parsed once.
+const specifierCache = new Map()
+
+/** Returns `{ name, length, isMapped }` for the text between `<` and `>`, or null. `length` is -1 if absent. */
+function parseSpecifier(text) {
+  const match = text.length <= LOOKAHEAD_LENGTH ? SPECIFIER_PATTERN.exec(text) : null
+  if (!match) return null
+  const name = match[1].trim().toUpperCase()
+  const hasValue = match[2] !== undefined && name !== 'EOR' && name !== 'EOH'
+  const specifier = { name, length: hasValue ? Number(match[2]) : -1, isMapped: MAPPED_TAGS.has(name) }
+  if (specifierCache.size >= MAX_CACHED_SPECIFIER_COUNT) specifierCache.clear()
+  specifierCache.set(text, specifier)
+  return specifier
+}
+
+/**
+ * Splits ADIF text, written in pieces of any size, into `records` of `{ line, tags, otherTags, sourceLength }`.
+ * `tags` holds the non-blank values of `MAPPED_TAGS` and `otherTags` all others, by upper-case name.
+ */
+export function createAdifTokenizer(encoding) {
+  const records = []
+  let openRecord = null
+  let pendingText = ''
+  let pendingOffset = 0
+  let recordOffset = 0
+  let newline = null
+  let line = 1
+  let newlineIndex = -1
+  let isOwnExport = false
+
+  function countLinesBefore(text, endIndex) {
+    while (newlineIndex !== -1 && newlineIndex < endIndex) {
+      line++
+      newlineIndex = text.indexOf(newline, newlineIndex + 1)
+    }
+  }
+
+  function startRecord(text, index) {
+    countLinesBefore(text, index)
+    recordOffset = pendingOffset + index
+    return { line, tags: {}, otherTags: {}, sourceLength: 0 }
+  }
+
+  function addRecord(record, endIndex) {
+    record.sourceLength += pendingOffset + endIndex - recordOffset
+    records.push(record)
+  }
+
+  /** Reads the tags of `text` that end before `endLimit`. Returns the index at which the unread text starts. */
+  function readTags(text, endLimit) {
+    let record = openRecord
+    let tagStart = text.indexOf('<')
+    while (tagStart !== -1 && tagStart < endLimit) {
+      const valueStart = text.indexOf('>', tagStart) + 1
+      if (valueStart === 0) {
+        tagStart = text.indexOf('<', endLimit)
+        break
+      }
+      const specifierText = text.slice(tagStart + 1, valueStart - 1)
+      const specifier = specifierCache.get(specifierText) ?? parseSpecifier(specifierText)
+      if (specifier === null) {
+        const innerTagStart = text.lastIndexOf('<', valueStart - 1)
+        tagStart = innerTagStart > tagStart ? innerTagStart : text.indexOf('<', valueStart)
+        continue
+      }
+
+      const { name, length } = specifier
+      let nextTagStart = text.indexOf('<', valueStart)
+      if (length > MAX_SOURCE_LENGTH) {
+        record ??= startRecord(text, tagStart)
+        record.sourceLength += length
+      } else if (length >= 0) {
+        let valueEnd = valueStart + length
+        if (valueEnd > endLimit) break
+        record ??= startRecord(text, tagStart)
+        if (nextTagStart < valueEnd || nextTagStart > valueEnd + MAX_SEPARATOR_LENGTH) {
+          if (!isOwnExport) valueEnd = findValueEnd(text, valueStart, length, encoding)
+          nextTagStart = text.indexOf('<', valueEnd)
+        }
+        const value = text.slice(valueStart, valueEnd).trim()
+        if (value !== '') (specifier.isMapped ? record.tags : record.otherTags)[name] = value
+      } else if (name === 'EOR') {
+        if (record) addRecord(record, tagStart)
+        record = null
+      } else if (name === 'EOH') {
+        isOwnExport = record?.otherTags.PROGRAMID === PROGRAM_ID
+        record = null
+      }
+      tagStart = nextTagStart
+    }
+    openRecord = record
+    return tagStart === -1 ? text.length : tagStart
+  }
+
+  function consumeText(addedText, isLastText) {
+    const text = pendingText + addedText
+    newline ??= text.includes('\r') && !text.includes('\n') ? '\r' : '\n'
+    newlineIndex = text.indexOf(newline)
+    const unreadIndex = readTags(text, isLastText ? text.length + MAX_SOURCE_LENGTH : text.length - LOOKAHEAD_LENGTH)
+    countLinesBefore(text, unreadIndex)
+    pendingText = text.slice(unreadIndex)
+    pendingOffset += unreadIndex
+  }
+
+  function writeLastText(text) {
+    consumeText(text, true)
+    // The last contact may lack its <EOR>.
+    if (openRecord?.tags.CALL || openRecord?.tags.QSO_DATE) addRecord(openRecord, 0)
+  }
+
+  return { records, writeText: (text) => consumeText(text, false), writeLastText }
+}

@@ -1,0 +1,106 @@
+import { normalizeCallsign } from '../callsigns.js'
+import { parseFirstRecords } from './csv/createCsvTokenizer.js'
+import { findHeaderField } from './generic/headerNames.js'
+import { hasHamlogShape, isCertainHamlogRow } from './hamlog/readHamlogRecord.js'
+import { isDateText } from './values/dates.js'
+import { isZlogHeader, isZlogRow } from './zlog/readZlogRecord.js'
+
+const DELIMITERS = [',', '\t', ';']
+const INSPECTED_ROW_COUNT = 30
+const MAX_INSPECTED_CELL_COUNT = 500
+const MIN_DATA_CELL_COUNT = 3
+const ADIF_TAG_PATTERN = /<(?:eoh|\w{1,80}:\d{1,9}(?::\w)?)>/i
+
+// Stricter than `validateCallsign`, which also accepts product codes and the like.
+const TYPICAL_CALLSIGN_PATTERN = /^(?:[A-Z\d]{1,4}\/)?(?:[A-Z]{1,2}|\d[A-Z]|[A-Z]\d)\d[A-Z]{1,4}(?:\/[A-Z\d]{1,4})*$/
+
+function countFilledCells(cells) {
+  return cells.filter((cell) => cell.trim() !== '').length
+}
+
+function isContactRow(cells) {
+  return cells.some((cell) => TYPICAL_CALLSIGN_PATTERN.test(normalizeCallsign(cell))) && cells.some(isDateText)
+}
+
+/** Returns the record that names the most fields, among those that name the callsign and another field. */
+function findNamedHeader(records) {
+  let header = null
+  let maxFieldCount = 1
+  for (const record of records) {
+    const fields = new Set(record.cells.map(findHeaderField).filter(Boolean))
+    if (fields.has('callsign') && fields.size > maxFieldCount && !isContactRow(record.cells)) {
+      header = record
+      maxFieldCount = fields.size
+    }
+  }
+  return header
+}
+
+/** Returns the line of the first record that is no title. A faulty first contact is reported, not skipped. */
+function findFirstTableLine(records) {
+  return (records.find((record) => countFilledCells(record.cells) >= MIN_DATA_CELL_COUNT) ?? records[0]).line
+}
+
+function detectZlogLayout(records) {
+  const header = records.find((record) => isZlogHeader(record.cells))
+  if (!header && !records.some((record) => isZlogRow(record.cells))) return null
+  return { isCertain: true, firstLine: header ? header.line + 1 : findFirstTableLine(records) }
+}
+
+function detectHamlogLayout(records, isChosen) {
+  if (!records.some((record) => hasHamlogShape(record.cells))) return null
+  const header = findNamedHeader(records)
+  const isCertain = records.some((record) => isCertainHamlogRow(record.cells))
+  if (header && !isCertain && !isChosen) return null
+  return { isCertain, firstLine: header ? header.line + 1 : findFirstTableLine(records) }
+}
+
+function detectGenericLayout(records) {
+  const namedHeader = findNamedHeader(records)
+  if (namedHeader) return { isCertain: true, firstLine: namedHeader.line + 1, headers: namedHeader.cells }
+
+  // The user can still assign the columns of a table whose header is unknown or absent.
+  const contactIndex = records.findIndex((record) => isContactRow(record.cells))
+  if (contactIndex === -1) return null
+  const minHeaderCellCount = countFilledCells(records[contactIndex].cells) / 2
+  const header = records
+    .slice(0, contactIndex)
+    .reverse()
+    .find(({ cells }) => countFilledCells(cells) > minHeaderCellCount && !cells.some(isDateText))
+  const firstLine = header ? header.line + 1 : Math.min(findFirstTableLine(records), records[contactIndex].line)
+  return { isCertain: false, firstLine, headers: header?.cells ?? [] }
+}
+
+const CSV_DETECTORS = [
+  ['zlog-csv', detectZlogLayout],
+  ['hamlog-csv', detectHamlogLayout],
+  ['generic-csv', detectGenericLayout]
+]
+
+function detectCsvLayout(text, chosenFormat) {
+  const newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n'
+  for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
+    const records = parseFirstRecords(text, { delimiter, newline }, INSPECTED_ROW_COUNT).filter(
+      (record) => record.cells.length <= MAX_INSPECTED_CELL_COUNT
+    )
+    for (const [format, detectFormatLayout] of CSV_DETECTORS) {
+      if (chosenFormat && chosenFormat !== format) continue
+      const layout = detectFormatLayout(records, Boolean(chosenFormat))
+      if (layout) return { ...layout, format, delimiter, newline }
+    }
+  }
+  return null
+}
+
+/**
+ * Returns the `format` of the file that starts with `headText`, or null if it is no log or not in `chosenFormat`.
+ * A CSV layout also has `delimiter`, `newline`, the `firstLine` of its data and, if generic, `headers`.
+ */
+export function detectLayout(headText, chosenFormat) {
+  const tagIndex = headText.search(ADIF_TAG_PATTERN)
+  if (chosenFormat === 'adif') return tagIndex === -1 ? null : { format: 'adif' }
+  if (chosenFormat || tagIndex === -1) return detectCsvLayout(headText, chosenFormat)
+  // The remarks in a CSV file may quote an ADIF tag.
+  const isCsvBeforeTag = detectCsvLayout(headText.slice(0, tagIndex))?.isCertain
+  return isCsvBeforeTag ? detectCsvLayout(headText) : { format: 'adif' }
+}

@@ -1,0 +1,46 @@
+import { isDateText } from '../values/dates.js'
+import { findHeaderField } from './headerNames.js'
+
+const SAMPLED_ROW_COUNT = 50
+const MAX_COLUMN_COUNT = 500
+
+function describeColumns(headers, records) {
+  const sampledRows = records.slice(0, SAMPLED_ROW_COUNT).map((record) => record.cells)
+  const columnCount = Math.max(headers.length, ...sampledRows.map((cells) => cells.length))
+  return Array.from({ length: Math.min(columnCount, MAX_COLUMN_COUNT) }, (_, index) => {
+    const header = headers[index] ?? ''
+    const samples = sampledRows.map((cells) => cells[index]?.trim()).filter(Boolean)
+    return { index, header, samples, field: findHeaderField(header) }
+  }).filter((column) => column.header !== '' || column.samples.length > 0)
+}
+
+/** Corrects the headers whose meaning depends on the other columns or on the values. */
+function resolveDateAndTime(columns) {
+  const dateColumns = columns.filter((column) => column.field === 'date')
+  const timeColumn = columns.find((column) => column.field === 'time')
+  const holdsDateAndTime = (column) => column.samples.some((sample) => sample.includes(':') && isDateText(sample))
+  const timestampColumn = (timeColumn ? [timeColumn] : dateColumns).find(holdsDateAndTime)
+  if (!timestampColumn) return
+  for (const column of dateColumns) column.field = null
+  timestampColumn.field = 'date'
+}
+
+/**
+ * Returns `{ index, header, sample, field, isRecognized }` for each column that has a header or values.
+ * `columnFields` holds the user's choices by index. Only remarks can come from more than one column.
+ */
+export function assignColumns(headers, records, columnFields = {}) {
+  const columns = describeColumns(headers, records)
+  resolveDateAndTime(columns)
+
+  const chosenFields = Object.values(columnFields)
+  const recognizedFields = []
+  return columns.map(({ index, header, samples, field }) => {
+    const isRecognized = field === 'remarks' || (field !== null && !recognizedFields.includes(field))
+    recognizedFields.push(field)
+    const isAvailable = isRecognized && (field === 'remarks' || !chosenFields.includes(field))
+    const defaultField = isAvailable ? field : null
+    const assignedField = index in columnFields ? columnFields[index] : defaultField
+    return { index, header, sample: samples[0] ?? '', field: assignedField, isRecognized }
+  })
+}

@@ -1,0 +1,79 @@
+import { normalizeText } from '../../text.js'
+import { createCellCollector } from '../csv/createCellCollector.js'
+import { assignColumns } from './assignColumns.js'
+import { inferDateOrder } from './inferDateOrder.js'
+import { readGenericRow } from './readGenericRow.js'
+
+const REQUIRED_FIELDS = ['callsign', 'date']
+const OWN_ZONE_PATTERN = /(:\d\d(\.\d+)? ?[+-]\d\d(:?\d\d)?|\d ?(J|U|Z|JST|UTC|GMT))\s*$/i
+const JAPANESE_TEXT_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff]/
+
+/** Returns the zone that the time or date header names. Otherwise a Japanese header suggests JST. */
+function suggestTimeZone(timeHeader, dateHeader) {
+  for (const header of [timeHeader, dateHeader].map(normalizeText)) {
+    if (/UTC|GMT|世界時|\(Z\)/i.test(header)) return 'UTC'
+    if (/JST|日本時間|local/i.test(header)) return 'JST'
+  }
+  return JAPANESE_TEXT_PATTERN.test(timeHeader + dateHeader) ? 'JST' : 'UTC'
+}
+
+/** Without a unit in `header`, the smaller units come first: 10120 is far more often kHz than MHz. */
+function listFrequencyUnits(header) {
+  const unit = /[kmg]?hz/.exec(normalizeText(header).toLowerCase())?.[0]
+  return unit ? [unit] : ['hz', 'khz', 'mhz']
+}
+
+/** Tests for `HHMMSS` times whose leading zeros a spreadsheet dropped, so that `500` is 00:05:00. */
+function hasUnpaddedSeconds(timeTexts) {
+  const longTimeCount = timeTexts.filter((text) => /^[1-9]\d{4,5}$/.test(text)).length
+  return longTimeCount > timeTexts.length / 2 && !timeTexts.some((text) => /^0\d/.test(text))
+}
+
+/** Returns the unit of a band column in which `10` or `10M` could be metres or MHz: `m`, `MHz` or null. */
+function inferBandUnit(bandTexts) {
+  const distinctTexts = [...new Set(bandTexts)]
+  if (distinctTexts.some((text) => /^(160|80|40|30|20|17|15|12|6|2)m?$/i.test(text))) return 'm'
+  return distinctTexts.some((text) => /^(3\.5|7|14|18|21|24|28|50|144|430)m?$/i.test(text)) ? 'MHz' : null
+}
+
+/** Returns the `table` that the preview shows for a generic CSV, and the `readRecord` function for its rows. */
+export async function createGenericReader(headerCells, records, options) {
+  const headers = headerCells.map((header) => header.trim())
+  const columns = assignColumns(headers, records, options.columnFields ?? {})
+  const findColumn = (field) => columns.find((column) => column.field === field)
+  const getHeader = (field) => findColumn(field)?.header ?? ''
+
+  async function listTexts(field) {
+    const column = findColumn(field)
+    await options.finishStep()
+    return column ? records.map(({ cells }) => cells[column.index]?.trim()).filter(Boolean) : []
+  }
+
+  const { dateOrders, dateQuestion } = await inferDateOrder(records, findColumn('date')?.index, options.finishStep)
+  const timeTexts = await listTexts(findColumn('time') ? 'time' : 'date')
+  const hasOwnZones =
+    (timeTexts.length > 0 && timeTexts.every((text) => OWN_ZONE_PATTERN.test(text.slice(-20)))) ||
+    (await listTexts('timeZone')).length === records.length
+
+  const rowOptions = {
+    dateOrders: dateQuestion && options.dateOrder ? [options.dateOrder] : dateOrders,
+    isDateOrderOpen: Boolean(dateQuestion && !options.dateOrder),
+    timeZone: options.timeZone ?? suggestTimeZone(getHeader('time'), getHeader('date')),
+    frequencyUnits: listFrequencyUnits(getHeader('frequencyMhz')),
+    bandUnit: inferBandUnit(await listTexts('band')),
+    hasSeconds: hasUnpaddedSeconds(await listTexts('time'))
+  }
+
+  const fields = []
+  for (const column of columns) fields[column.index] = column.field
+  const collectCells = createCellCollector(headers, fields)
+  return {
+    table: {
+      columns,
+      missingFields: REQUIRED_FIELDS.filter((field) => !findColumn(field)),
+      timeZone: hasOwnZones ? null : rowOptions.timeZone,
+      dateQuestion
+    },
+    readRecord: ({ cells }) => readGenericRow(collectCells(cells), rowOptions)
+  }
+}

@@ -1,0 +1,73 @@
+import { normalizeSearchText } from '../../text.js'
+
+const MAX_HEADER_LENGTH = 60
+
+// Headers are compared in lower case without spaces and punctuation. Each field also answers to its own name.
+// As in HAMLOG, "his" report is the one sent and "my" report is the one received.
+const HEADER_NAMES_BY_FIELD = {
+  callsign: `call hiscall hiscallsign theircall theircallsign dxcall othercallsign station stationworked callworked
+    worked コールサイン コール 相手局 相手局コールサイン 相手コールサイン 相手局コール 相手コール 交信相手 交信局 呼出符号 相手局呼出符号`,
+  portable: 'ポータブル 移動エリア',
+  date: `qsodate datetime dateandtime qsodatetime qsoat timestamp dateon startdate
+    日付 年月日 月日 交信日 交信日付 交信年月日 運用日 日時 交信日時 開始日時`,
+  time: 'timeon qsotime starttime start utc jst gmt 時刻 時間 交信時刻 交信時間 開始時刻 開始時間 開始',
+  timeZone: 'tz zone タイムゾーン',
+  frequencyMhz: 'frequency freq qrg mhz khz 周波数 運用周波数',
+  band: 'バンド 周波数帯',
+  mode: 'モード 電波型式 電波形式 電波の型式 型式 運用モード',
+  submode: 'サブモード',
+  rstSent: `sentrst rsts rsttx txrst srst rstout sent snt reportsent sentreport his hisrst hisrs rsthis
+    送信rst rst送信 rst送 送rst 送ったrst 相手rst 相手局rst 送信レポート 送信rs`,
+  rstRcvd: `rstreceived receivedrst rcvdrst rstrecv rstr rstrx rxrst rrst rstin rcvd rcv received reportreceived
+    reportrcvd receivedreport my myrst myrs rstmy 受信rst rst受信 rst受 受rst もらったrst 自局rst 受信レポート 受信rs`,
+  name: 'hisname theirname othername opname operatorname receivedqra qra 名前 氏名 お名前 相手名 相手局名 ハンドル ハンドルネーム',
+  theirQth:
+    'qth hisqth otherqth receivedqth location 相手局qth 相手qth 相手局運用地 相手運用地 住所 所在地 相手局所在地',
+  theirAreaCode: `areacode jccjcg jcc jcg jccg jccjcgcode code cnty
+    市郡区番号 市郡番号 市郡コード 市郡区コード jccjcgコード jccjcg番号 相手局jccjcg コード`,
+  theirGrid: 'grid gridsquare gridlocator locator gl hisgrid グリッド グリッドロケーター グリッドロケータ 相手局gl',
+  theirLat: 'lat latitude 緯度 相手局緯度',
+  theirLon: 'lon lng longitude 経度 相手局経度',
+  myCallsign: 'mycall stationcallsign 自局 自局コールサイン 自局コール',
+  myQth: 'mycity mylocation sentqth 自局qth 自局運用地 運用地 運用場所 移動地',
+  myAreaCode: 'mycnty myjccjcg myjcc 自局jccjcg 自局市郡区番号',
+  myGrid: 'mygridsquare mylocator mygl 自局gl 自局グリッド 自局グリッドロケーター',
+  myLat: 'mylatitude 自局緯度',
+  myLon: 'mylongitude 自局経度',
+  myAltitudeM: 'myaltitude 標高 自局標高',
+  weather: 'wx 天気 天候',
+  radioName: 'radio rig myrig transceiver リグ 無線機 使用リグ',
+  antennaName: 'antenna ant myantenna アンテナ 空中線 使用アンテナ',
+  powerW: 'power pwr txpwr txpower watts 出力 送信出力 電力 空中線電力',
+  qslRoute: 'qsl qslcard card qslsentvia qslカード カード qsl経路 qsl方法 qsl交換',
+  qslSent: 'qsls cardsent qsl発送 qsl送付 qsl発行 qsl送 発送 発送済み カード発送',
+  qslSentDate: 'qslsdate qsl発送日 発送日',
+  qslRcvd: 'qslr qslreceived cardreceived qsl受領 qsl受 受領 受領済み カード受領',
+  qslRcvdDate: 'qslrdate qslreceiveddate qsl受領日 受領日',
+  remarks: `remark remarks1 remarks2 comment comments note notes memo otherinformation
+    備考 備考1 備考2 メモ コメント 記事 摘要`
+}
+
+/** The fields that a column of a generic CSV can be assigned to. A `date` column may hold the time too. */
+export const CSV_COLUMN_FIELDS = Object.keys(HEADER_NAMES_BY_FIELD)
+
+const FIELDS_BY_HEADER_NAME = new Map(
+  Object.entries(HEADER_NAMES_BY_FIELD).flatMap(([field, names]) =>
+    [field.toLowerCase(), ...names.split(/\s+/)].map((name) => [name, field])
+  )
+)
+
+function removePunctuation(text) {
+  return text.replace(/[\s_\-./()[\]:#&'・]/g, '')
+}
+
+/** Returns the member of `CSV_COLUMN_FIELDS` that `header` names, with or without a unit or zone, or null. */
+export function findHeaderField(header) {
+  if (header === '' || header.length > MAX_HEADER_LENGTH) return null
+  const text = normalizeSearchText(header)
+  const nameWithoutUnit = removePunctuation(text.replace(/[([].*[)\]]/, '')).replace(
+    /^(utc|jst)|(utc|jst|[kmg]?hz)$/,
+    ''
+  )
+  return FIELDS_BY_HEADER_NAME.get(removePunctuation(text)) ?? FIELDS_BY_HEADER_NAME.get(nameWithoutUnit) ?? null
+}

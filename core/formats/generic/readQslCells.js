@@ -1,0 +1,56 @@
+import { normalizeSearchText } from '../../text.js'
+import { parseDate, parseUnambiguousDate } from '../values/dates.js'
+
+const ROUTE_PATTERNS = Object.entries({
+  none: /^(n|no|none|no ?(qsl|card)|なし|無|不要|ノーqsl)$/,
+  bureau: /^(j[ *]*|b|m|buro|bureau|jarl|ビューロー?|ビュロー)( ?\(.*\)|経由)?$/,
+  direct: /^(d[ *]*|direct|sase|ダイレクト|直送|郵送)$/
+})
+
+const STATE_PATTERNS = Object.entries({
+  no: /^(n|no|i|false|0|-|×|なし|無|不要|いいえ)$/,
+  queued: /^(q|r|queued|requested|to send|未|未発送|未送付|未受領|未着)$/,
+  sent: /^(y|yes|v|true|1|sent|rcvd|received|ok|[*○〇◯●✓✔]|はい|あり|有|(発送|送付|発行|受領)?済み?)$/
+})
+
+function matchValue(text, patterns) {
+  const normalizedText = normalizeSearchText(text)
+  return patterns.find((entry) => entry[1].test(normalizedText))?.[0] ?? null
+}
+
+/**
+ * Returns the QSL fields of a generic row. A cell that cannot be read is added to `otherTexts` under its field name.
+ * `dateOrders` are the orders that the contact dates allow.
+ */
+export function readQslCells({ texts, otherTexts }, dateOrders) {
+  function parseCardDate(text) {
+    return dateOrders.length === 1 ? parseDate(text, dateOrders[0])?.date : parseUnambiguousDate(text)
+  }
+
+  /** A date, in either cell, says that the card was sent or received unless the state cell says otherwise. */
+  function readCard(stateField, dateField) {
+    const stateText = texts[stateField]
+    const namedState = stateText ? matchValue(stateText, STATE_PATTERNS) : null
+    const dateText = texts[dateField] ?? (namedState ? null : stateText)
+    const date = dateText ? parseCardDate(dateText) : null
+    const state = namedState ?? (date ? 'sent' : null)
+    if (stateText && !state) otherTexts[stateField] = stateText
+    if (texts[dateField] && !(date && state === 'sent')) otherTexts[dateField] = texts[dateField]
+    return { state, date }
+  }
+
+  const sentCard = readCard('qslSent', 'qslSentDate')
+  const receivedCard = readCard('qslRcvd', 'qslRcvdDate')
+  const route = texts.qslRoute ? matchValue(texts.qslRoute, ROUTE_PATTERNS) : null
+  if (texts.qslRoute && !route) otherTexts.qslRoute = texts.qslRoute
+  const isQueuedWithoutRoute = !texts.qslRoute && sentCard.state === 'queued'
+  // A table made from a HAMLOG export has all three marks in one cell: `J**`.
+  const hamlogMarks = route ? texts.qslRoute : ''
+  return {
+    qslRoute: isQueuedWithoutRoute ? 'bureau' : route,
+    qslSent: hamlogMarks[1] === '*' ? 'sent' : sentCard.state,
+    qslSentDate: sentCard.date,
+    qslRcvd: hamlogMarks[2] === '*' || receivedCard.state === 'sent',
+    qslRcvdDate: receivedCard.date
+  }
+}

@@ -1,0 +1,79 @@
+import { addMilliseconds } from '../../dates.js'
+import { DUPLICATE_WINDOW_MS } from '../../qsos/duplicates.js'
+import { createDuplicateIndex } from './createDuplicateIndex.js'
+
+function getTimeRange(rows) {
+  if (rows.length === 0) return null
+  let earliest = rows[0].qso.datetimeUtc
+  let latest = earliest
+  for (const { qso } of rows) {
+    if (qso.datetimeUtc < earliest) earliest = qso.datetimeUtc
+    else if (qso.datetimeUtc > latest) latest = qso.datetimeUtc
+  }
+  return { start: addMilliseconds(earliest, -DUPLICATE_WINDOW_MS), end: addMilliseconds(latest, DUPLICATE_WINDOW_MS) }
+}
+
+/**
+ * Decides which of the `rows` of `readLog` are new. First pass `addStoredQsos` the live contacts in the inclusive
+ * `timeRange` and the records with `ids`, tombstones included. Then pass `classifyRows` the rows in file order.
+ * Both take pages of any size.
+ */
+export function createImportPlanner(rows) {
+  const fileIds = new Set(rows.filter((row) => row.identity).map((row) => row.identity.id))
+  const recordsById = new Map()
+  // Two contacts of one backup are never duplicates of each other: their owner chose to keep both.
+  const backupIndex = createDuplicateIndex()
+  const otherIndex = createDuplicateIndex()
+  const offeredIndex = createDuplicateIndex()
+
+  function addStoredQsos(qsos) {
+    for (const qso of qsos) {
+      const isInFile = fileIds.has(qso.id)
+      if (isInFile) recordsById.set(qso.id, qso)
+      if (!qso.deleted) (isInFile ? backupIndex : otherIndex).addQso(qso)
+    }
+  }
+
+  /** A row is offered for its different mode only once, however often the file repeats it. */
+  function offerDifferentMode(qso, match) {
+    if (match.mode === qso.mode || offeredIndex.findDuplicate(qso)?.mode === qso.mode) return false
+    offeredIndex.addQso(qso)
+    return true
+  }
+
+  function findSkipReason({ qso, identity }) {
+    const record = identity && recordsById.get(identity.id)
+    if (record && !record.deleted) {
+      return { reason: 'sameId', matchedId: record.id ?? null, matchedMode: record.mode, hasDifferentMode: false }
+    }
+    const match = otherIndex.findDuplicate(qso) ?? (identity ? null : backupIndex.findDuplicate(qso))
+    if (!match) return null
+    const hasDifferentMode = offerDifferentMode(qso, match)
+    return { reason: 'duplicate', matchedId: match.id, matchedMode: match.mode, hasDifferentMode }
+  }
+
+  function acceptRow(row) {
+    if (!row.identity) {
+      otherIndex.addQso(row.qso)
+      return row
+    }
+    const tombstone = recordsById.get(row.identity.id)
+    recordsById.set(row.identity.id, row.qso)
+    backupIndex.addQso(row.qso)
+    return tombstone ? { ...row, deletedAt: tombstone.updatedAt } : row
+  }
+
+  /** Returns `newRows` and `skippedRows` of `{ row, reason, matchedId, matchedMode, hasDifferentMode }`. */
+  function classifyRows(pageRows) {
+    const newRows = []
+    const skippedRows = []
+    for (const row of pageRows) {
+      const skipReason = findSkipReason(row)
+      if (skipReason) skippedRows.push({ row, ...skipReason })
+      else newRows.push(acceptRow(row))
+    }
+    return { newRows, skippedRows }
+  }
+
+  return { timeRange: getTimeRange(rows), ids: [...fileIds], addStoredQsos, classifyRows }
+}

@@ -1,0 +1,122 @@
+import { Buffer } from 'buffer'
+import iconv from 'iconv-lite'
+
+import { createAdifTokenizer } from './adif/createAdifTokenizer.js'
+import { readAdifRecord } from './adif/readAdifRecord.js'
+import { createBackupReader, isBackupHeader } from './backup/createBackupReader.js'
+import { createCsvTokenizer } from './csv/createCsvTokenizer.js'
+import { detectLayout } from './detectLayout.js'
+import { detectEncoding } from './encodings.js'
+import { LogRefusal, RowFailure } from './errors.js'
+import { createGenericReader } from './generic/createGenericReader.js'
+import { readHamlogRecord } from './hamlog/readHamlogRecord.js'
+import { checkFileSize, checkRowCount, checkRowSize, checkSourceLength } from './limits.js'
+import { readZlogRecord } from './zlog/readZlogRecord.js'
+
+export const IMPORT_FORMATS = ['hamlog-csv', 'zlog-csv', 'generic-csv', 'adif']
+
+// One step decodes this many bytes, or converts rows of this many characters.
+const STEP_SIZE = 32 * 1024
+const MAX_ROWS_PER_STEP = 200
+const TOKENIZING_PROGRESS_SHARE = 0.4
+
+// The signatures of ZIP (.xlsx, .ods, .numbers) and of the compound file format (.xls).
+const SPREADSHEET_SIGNATURES = ['504b0304', 'd0cf11e0']
+
+function checkNotSpreadsheet(buffer) {
+  if (SPREADSHEET_SIGNATURES.includes(buffer.toString('hex', 0, 4))) {
+    throw new LogRefusal('spreadsheetFile', 'The file is a spreadsheet or an archive. Save the log as CSV.')
+  }
+}
+
+function createNoContactsRefusal() {
+  return new LogRefusal('noContacts', 'The file is empty or has no rows below its header.')
+}
+
+function createLayoutRefusal(headText, options) {
+  if (headText.trim() === '') return createNoContactsRefusal()
+  if (options.format || options.encoding) {
+    const choices = [options.format, options.encoding].filter(Boolean).join(' in ')
+    return new LogRefusal('formatMismatch', `The file cannot be read as ${choices}.`)
+  }
+  return new LogRefusal('notALog', 'The file is neither ADIF nor a CSV table with callsigns and dates.')
+}
+
+/** Decodes `buffer` in steps and splits it into `records`, each with its `line` and `sourceLength`. */
+async function tokenizeLog(buffer, encoding, options, reportProgress) {
+  const decoder = iconv.getDecoder(encoding)
+  // Fixed-width exports pad text with U+0000, which neither database can store.
+  const decodeStep = (offset) => decoder.write(buffer.slice(offset, offset + STEP_SIZE)).replaceAll('\0', ' ')
+
+  const headText = decodeStep(0)
+  const layout = detectLayout(headText, options.format)
+  if (!layout) throw createLayoutRefusal(headText, options)
+
+  const tokenizer = layout.format === 'adif' ? createAdifTokenizer(encoding) : createCsvTokenizer(layout)
+  tokenizer.writeText(headText)
+  for (let offset = STEP_SIZE; offset < buffer.length; offset += STEP_SIZE) {
+    checkRowCount(tokenizer.records.length)
+    await reportProgress((TOKENIZING_PROGRESS_SHARE * offset) / buffer.length)
+    tokenizer.writeText(decodeStep(offset))
+  }
+  tokenizer.writeLastText(decoder.end() ?? '')
+  checkRowCount(tokenizer.records.length)
+  return { layout, records: tokenizer.records }
+}
+
+function createRecordReader({ format, headers }, records, options) {
+  if (format === 'adif') return { readRecord: readAdifRecord, exportFormat: 'adif' }
+  if (format === 'hamlog-csv') return { readRecord: readHamlogRecord, exportFormat: 'hamlog' }
+  if (format === 'zlog-csv') return { readRecord: readZlogRecord }
+  return isBackupHeader(headers) ? createBackupReader(headers) : createGenericReader(headers, records, options)
+}
+
+async function convertRecords(records, readRecord, reportProgress) {
+  const rows = []
+  const failures = []
+  let stepLength = 0
+  for (let index = 0; index < records.length; index++) {
+    const record = records[index]
+    if (stepLength >= STEP_SIZE || index % MAX_ROWS_PER_STEP === 0) {
+      await reportProgress(TOKENIZING_PROGRESS_SHARE + ((1 - TOKENIZING_PROGRESS_SHARE) * index) / records.length)
+      stepLength = 0
+    }
+    stepLength += record.sourceLength
+    try {
+      checkSourceLength(record.sourceLength)
+      const { qso, radioName = null, antennaName = null, identity = null } = readRecord(record)
+      const row = { line: record.line, qso, radioName, antennaName, identity }
+      checkRowSize(row, record.sourceLength)
+      rows.push(row)
+    } catch (error) {
+      if (!(error instanceof RowFailure)) throw error
+      failures.push({ line: record.line, reason: error.reason, value: error.value })
+    }
+  }
+  return { rows, failures }
+}
+
+/**
+ * Reads the log file in the Uint8Array `bytes`. Returns `{ format, encoding, exportFormat, table, rows, failures }`,
+ * or throws a `LogRefusal`. See docs/file-formats.md.
+ *
+ * `options.format` and `options.encoding` override detection. `timeZone`, `dateOrder` and `columnFields` answer what
+ * `table` reports for a generic CSV. `onProgress(fraction)` is awaited between short steps; it may throw to cancel.
+ */
+export async function readLog(bytes, options = {}) {
+  const reportProgress = (fraction) => options.onProgress?.(fraction)
+  checkFileSize(bytes.length)
+  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+  checkNotSpreadsheet(buffer)
+
+  const encoding = options.encoding ?? (await detectEncoding(bytes, () => reportProgress(0)))
+  const { layout, records } = await tokenizeLog(buffer, encoding, options, reportProgress)
+  if (records.length === 0) throw createNoContactsRefusal()
+
+  const finishStep = () => reportProgress(TOKENIZING_PROGRESS_SHARE)
+  const reader = await createRecordReader(layout, records, { ...options, finishStep })
+  const { rows, failures } = await convertRecords(records, reader.readRecord, reportProgress)
+  await reportProgress(1)
+  const { exportFormat = null, table = null } = reader
+  return { format: layout.format, encoding, exportFormat, table, rows, failures }
+}
