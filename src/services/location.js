@@ -13,15 +13,17 @@ function convertPosition({ coords }) {
     lat: coords.latitude,
     lon: coords.longitude,
     accuracyM: coords.accuracy,
-    altitudeM: lacksAltitude ? null : coords.altitude
+    altitudeM: lacksAltitude ? null : coords.altitude,
+    // Android measures from the WGS 84 ellipsoid, and iOS from mean sea level.
+    isEllipsoidal: Platform.OS === 'android'
   }
 }
 
 export function createLocationService() {
   return {
     /**
-     * Asks for the permission if necessary. Resolves to `{ position: { lat, lon, accuracyM, altitudeM } }`, or to
-     * `{ failure }` with `permissionDenied`, `servicesOff` or `timeout`.
+     * Asks for the permission if necessary. Resolves to `{ position }` (see `convertPosition`), or to `{ failure }`
+     * with `permissionDenied`, `servicesOff` or `timeout`.
      */
     requestPosition: ({ isHighAccuracy, timeoutMs }) =>
       new Promise((resolve) => {

@@ -8,7 +8,7 @@ import { qsoApi } from '../qsos/qsoApi.js'
 import { getQso } from '../qsos/qsoRepository.js'
 import { saveStationProfile, selectStationProfile, updateDisplaySettings } from '../settings/settingsSlice.js'
 import { geocodeQso, geocodeStationProfile } from './geocodeActions.js'
-import { fetchWeather, locateDevice } from './locationActions.js'
+import { fetchWeather, getPositionFields, locateDevice } from './locationActions.js'
 
 const SYDNEY = { lat: -33.868835, lon: 151.209296, isApproximate: true }
 
@@ -134,6 +134,11 @@ test('locateDevice falls back to a coarse position when GPS times out', async ()
   const requestPosition = async ({ isHighAccuracy }) => LOCATION_SCENARIOS[isHighAccuracy ? 'timeout' : 'poorAccuracy']
   const { store } = await openDevice({ location: { requestPosition } })
   expect(await store.dispatch(locateDevice())).toEqual(LOCATION_SCENARIOS.poorAccuracy)
+})
+
+test('getPositionFields converts an ellipsoidal altitude to sea level', () => {
+  const mountTakao = { ...LOCATION_SCENARIOS.mountTakao.position, altitudeM: 638.4, isEllipsoidal: true }
+  expect(getPositionFields(mountTakao).myAltitudeM).toBe(599)
 })
 
 test('fetchWeather asks in the language of the app', async () => {

@@ -1,4 +1,4 @@
-import { calculateGrid, roundCoordinate } from '@yamabiko/core'
+import { calculateGrid, getGeoidHeightM, roundCoordinate } from '@yamabiko/core'
 
 import { selectLanguage } from '../settings/settingsSlice.js'
 
@@ -16,15 +16,21 @@ export function locateDevice() {
   }
 }
 
+function getSeaLevelAltitudeM(position) {
+  if (position.altitudeM === null) return null
+  return Math.round(position.altitudeM - (position.isEllipsoidal ? getGeoidHeightM(position) : 0))
+}
+
 /** Returns the Qso fields that a position fix gives without a network. The QTH holds the coordinates as text. */
-export function getPositionFields({ lat, lon, altitudeM }) {
+export function getPositionFields(position) {
+  const { lat, lon } = position
   return {
     myQth: `${lat.toFixed(4)},${lon.toFixed(4)}`,
     myAreaCode: null,
     myGrid: calculateGrid({ lat, lon }),
     myLat: roundCoordinate(lat),
     myLon: roundCoordinate(lon),
-    myAltitudeM: altitudeM === null ? null : Math.round(altitudeM)
+    myAltitudeM: getSeaLevelAltitudeM(position)
   }
 }
 
