@@ -1,0 +1,8 @@
+/** A storage service on `localStorage`, with its keys under `namespace`. */
+export function createBrowserStorage(namespace) {
+  return {
+    getItem: async (key) => localStorage.getItem(`${namespace}:${key}`),
+    setItem: async (key, value) => localStorage.setItem(`${namespace}:${key}`, value),
+    removeItem: async (key) => localStorage.removeItem(`${namespace}:${key}`)
+  }
+}
