@@ -1,4 +1,6 @@
 import { createBillingStandIn } from '../dev/standIns/billing.js'
+import { STAND_IN_CONFIG } from '../dev/standIns/config.js'
+import { addDatabaseFaults } from '../dev/standIns/databaseFaults.js'
 import { createFilesStandIn } from '../dev/standIns/files.js'
 import { createLocationStandIn } from '../dev/standIns/location.js'
 import { createMemoryDatabase } from '../dev/standIns/memoryDatabase.js'
@@ -6,18 +8,11 @@ import { createMemoryStorage } from '../dev/standIns/memoryStorage.js'
 import { createNetworkStandIn } from '../dev/standIns/network.js'
 import { createNotificationsStandIn } from '../dev/standIns/notifications.js'
 
-const TEST_CONFIG = {
-  appVersion: '1.0.0',
-  apiUrl: null,
-  termsUrl: 'https://yamabiko.example/terms',
-  privacyUrl: 'https://yamabiko.example/privacy'
-}
-
 /** Returns the services of one simulated device. `overrides` replaces services, and its `config` is merged. */
 export function createTestServices(sqlite3, overrides = {}) {
-  const config = { ...TEST_CONFIG, ...overrides.config }
+  const config = { ...STAND_IN_CONFIG, ...overrides.config }
   return {
-    database: createMemoryDatabase(sqlite3),
+    database: addDatabaseFaults(createMemoryDatabase(sqlite3)),
     storage: createMemoryStorage(),
     credentialStorage: createMemoryStorage(),
     network: createNetworkStandIn(),
