@@ -26,6 +26,10 @@ describe('getQslManager', () => {
     expect(getQslManager({ remarks })).toBe('JA3QRG')
   })
 
+  test('reads an imported QSL_VIA', () => {
+    expect(getQslManager({ sourceFields: { adif: { QSL_VIA: 'W3HNK' } } })).toBe('W3HNK')
+  })
+
   test.each([null, 'via JP1YIU repeater', 'taro@ja1abc.example', '@100W', '@PM95VQ', 'QSL via JARL'])(
     'finds no manager in %s',
     (remarks) => {

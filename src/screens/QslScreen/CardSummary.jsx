@@ -1,4 +1,3 @@
-import { getQslManager } from '@yamabiko/core'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -16,7 +15,7 @@ function getNotes(card, segment) {
   return [
     card.qslRcvd && 'arrived',
     card.wasSentBefore && 'sentBefore',
-    card.bureauMayNotForward && !getQslManager(card) && 'mayNotForward'
+    card.bureauMayNotForward && !card.manager && 'mayNotForward'
   ].filter(Boolean)
 }
 
@@ -26,7 +25,7 @@ export function CardSummary({ card, segment }) {
   const { t } = useTranslation()
   const { getDate, formatShortDate, formatTime, formatBand, timeZone } = useFormatters()
   const notes = segment ? getNotes(card, segment) : []
-  const addressee = segment === 'queued' ? (card.forwardingCallsign ?? getQslManager(card)) : null
+  const addressee = segment === 'queued' ? (card.forwardingCallsign ?? card.manager) : null
 
   return (
     <View style={styles.summary}>

@@ -1,4 +1,4 @@
-import { getBureauSortKey, MAX_CALLSIGN_LENGTH, normalizeCallsign } from '@yamabiko/core'
+import { getBureauSortKey, getQslManager, MAX_CALLSIGN_LENGTH, normalizeCallsign } from '@yamabiko/core'
 
 export const CARD_PAGE_SIZE = 50
 
@@ -23,7 +23,7 @@ const HIGHEST_CURSOR = { groupKey: '~', datetimeUtc: '~', id: '~' }
 
 // Behind the modes DV and other, the submode is the real mode.
 const CARD_COLUMNS = `
-  qsos.callsign, band, mode, submode, rstSent, remarks, qslRoute, qslSent, qslRcvd,
+  qsos.callsign, band, mode, submode, rstSent, remarks, sourceFields, qslRoute, qslSent, qslRcvd,
   qslSent = 'queued' AND EXISTS (
     SELECT 1 FROM qsos AS other INDEXED BY sentCardsByStation
     WHERE other.deleted = 0 AND other.qslSent = 'sent'
@@ -34,15 +34,20 @@ const CARD_COLUMNS = `
     SELECT 1 FROM lookupResults AS lookup WHERE lookup.callsign = qsos.baseCallsign AND lookup.bureauMayNotForward
   ) AS bureauMayNotForward`
 
+function decodeCard({ remarks, sourceFields, ...card }) {
+  return { ...card, manager: getQslManager({ remarks, sourceFields: JSON.parse(sourceFields) }) }
+}
+
 /** Takes one page of `keySql`, which selects `id` and the columns of `orderSql`, and adds the card columns to it. */
 async function selectCardPage(executor, { keySql, orderSql, parameters }) {
-  const rows = await executor.query(
+  const storedRows = await executor.query(
     `SELECT * FROM (
       SELECT page.*, ${CARD_COLUMNS}
       FROM (${keySql} ORDER BY ${orderSql} LIMIT ${CARD_PAGE_SIZE}) AS page CROSS JOIN qsos USING (id)
     ) ORDER BY ${orderSql}`,
     parameters
   )
+  const rows = storedRows.map(decodeCard)
   if (rows.length < CARD_PAGE_SIZE) return { rows, nextCursor: null }
   const { groupKey, sortKey, datetimeUtc, id } = rows[rows.length - 1]
   return { rows, nextCursor: { groupKey, sortKey, datetimeUtc, id } }

@@ -13,7 +13,7 @@ import { qsoTable } from '../qsos/qsoRepository.js'
 /** Bounds the memory of one batch, whose edits are kept for Undo. */
 export const MAX_BATCH_CARD_COUNT = 20_000
 
-// `callsign` and `remarks` are the inputs of `bureauSortKey`.
+// `callsign` and `remarks` are inputs of `bureauSortKey`.
 const CARD_FIELDS = ['id', 'deleted', 'callsign', 'remarks', 'qslRoute', ...EDITABLE_CARD_FIELDS]
 const EDITED_COLUMNS = [...EDITABLE_CARD_FIELDS, 'bureauSortKey']
 
