@@ -24,18 +24,19 @@ export function resolvePosition({ qth, grid, areaCode }) {
   return position && { lat: position.lat, lon: position.lon }
 }
 
-/** Rounds the centre of a geocoded town to two decimals (about 1 km), by which `isApproximatePosition` knows it. */
-export function roundToApproximatePosition({ lat, lon }) {
+/** Tests whether `lat` and `lon` are the centre of the station's municipality, area or grid square. */
+export function isApproximatePosition({ qth, grid, areaCode, lat, lon }) {
+  const centers = [qth && findQthCenter(qth), grid && getGridCenter(grid), areaCode && findAreaCenter(areaCode)]
+  return centers.some((center) => center && center.lat === lat && center.lon === lon)
+}
+
+/** Rounds the centre of a geocoded town to two decimals (about 1 km), by which `isGeocodedCenter` recognizes it. */
+export function roundGeocodedCenter({ lat, lon }) {
   return { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 }
 }
 
-/** Tests whether `lat` and `lon` are the centre of the station's municipality, area, grid square or geocoded town. */
-export function isApproximatePosition({ qth, grid, areaCode, lat, lon }) {
-  const centers = [
-    qth && findQthCenter(qth),
-    qth && !parseCoordinates(qth) && roundToApproximatePosition({ lat, lon }),
-    grid && getGridCenter(grid),
-    areaCode && findAreaCenter(areaCode)
-  ]
-  return centers.some((center) => center && center.lat === lat && center.lon === lon)
+/** Tests whether `qth` is a place name whose position has only the precision of a geocoded town. */
+export function isGeocodedCenter({ qth, lat, lon }) {
+  const center = roundGeocodedCenter({ lat, lon })
+  return Boolean(qth) && center.lat === lat && center.lon === lon && !parseCoordinates(qth)
 }

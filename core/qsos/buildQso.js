@@ -4,7 +4,7 @@ import { resolveCountry } from '../countries/index.js'
 import { roundCoordinate } from '../geo/coordinates.js'
 import { calculateDistanceKm } from '../geo/distance.js'
 import { normalizeGrid } from '../geo/grids.js'
-import { isApproximatePosition, resolvePosition } from '../geo/positions.js'
+import { isApproximatePosition, isGeocodedCenter, resolvePosition } from '../geo/positions.js'
 import { normalizeReport } from '../modes.js'
 import { normalizeAreaCode } from '../municipalities/index.js'
 import { resolveQslFields } from './qslStates.js'
@@ -89,7 +89,8 @@ export function buildQso(input) {
   }
 }
 
-/** Tests whether either end of the contact's distance is the centre of a municipality or grid square. */
+/** Tests whether either end of the contact's distance is the centre of a municipality, town or grid square. */
 export function isApproximateDistance(qso) {
-  return isApproximatePosition(getMyLocation(qso)) || isApproximatePosition(getTheirLocation(qso))
+  const locations = [getMyLocation(qso), getTheirLocation(qso)]
+  return locations.some((location) => isApproximatePosition(location) || isGeocodedCenter(location))
 }

@@ -1,4 +1,4 @@
-import { editQso, getCallArea, roundToApproximatePosition } from '@yamabiko/core'
+import { editQso, getCallArea, roundGeocodedCenter } from '@yamabiko/core'
 
 import { remoteApi, storeApi } from '../apis/storeApi.js'
 import { StoreError } from '../errors.js'
@@ -24,7 +24,7 @@ async function requestPosition(backend, { qth, isInJapan }) {
   if (!Number.isFinite(place?.lat) || !Number.isFinite(place.lon)) {
     throw new StoreError('invalidResponse', 'GET /geo/forward returned no `lat` and `lon`')
   }
-  return place.isApproximate ? roundToApproximatePosition(place) : { lat: place.lat, lon: place.lon }
+  return place.isApproximate ? roundGeocodedCenter(place) : { lat: place.lat, lon: place.lon }
 }
 
 /** Each request is charged, and my QTH repeats in every contact, so the answer is kept, including "not found". */
