@@ -1,0 +1,63 @@
+import fc from 'fast-check'
+
+import { createQsoInput } from '../../test/createQsoInput.js'
+import { createWireQso } from '../../test/sync/syncFixtures.js'
+import { buildQso } from '../qsos/buildQso.js'
+import { createBlacklistEntry, createRecord } from '../records.js'
+import { parseRecord } from './recordSchemas.js'
+
+const TEXT_FIELDS = [
+  ...['frequencyMhz', 'submode', 'rstSent', 'rstRcvd', 'name', 'weather', 'remarks'],
+  ...['theirQth', 'theirAreaCode', 'theirGrid', 'myCallsign', 'myQth', 'myAreaCode', 'myGrid']
+]
+
+test('accepts a contact built from any imported text, and drops none of its fields', () => {
+  const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('59+', '90,180', 'RR99XX', '100110'))
+  const inputArbitrary = fc.record(Object.fromEntries(TEXT_FIELDS.map((fieldName) => [fieldName, textArbitrary])))
+  const property = fc.property(inputArbitrary, (input) => {
+    const qso = createRecord(buildQso(createQsoInput({ ...input, sourceFields: { adif: input } })))
+    expect(parseRecord('qsos', qso)).toEqual({ record: qso })
+  })
+  fc.assert(property, { seed: 1 })
+})
+
+test.each([
+  ['presets', createRecord({ kind: 'antenna', name: 'ダイポール', detail: null })],
+  ['blacklistEntries', createBlacklistEntry({ callsign: 'AB', reason: '' })]
+])('accepts what the app stores in %s', (listName, record) => {
+  expect(parseRecord(listName, record)).toEqual({ record })
+})
+
+test.each([
+  ['id', 'first'],
+  ['callsign', 'ja1abc'],
+  ['datetimeUtc', '2026-02-30T00:00:00.000Z'],
+  ['updatedAt', 1_767_574_800],
+  ['updatedAt', '2026-01-05T10:00:00.000+09:00'],
+  ['mode', 'SSTV'],
+  ['qslRcvd', 'Y'],
+  ['qslSentDate', '2026-13-01'],
+  ['theirLat', 91],
+  ['sourceFields', { adif: 'text' }],
+  ['deleted', undefined]
+])('names the field in the reason for %s = %j', (fieldName, value) => {
+  expect(parseRecord('qsos', createWireQso({ [fieldName]: value }))).toEqual({
+    reason: expect.stringMatching(`^${fieldName}`)
+  })
+})
+
+test('adds missing milliseconds, so that timestamps compare as text', () => {
+  const { record } = parseRecord('qsos', createWireQso({ updatedAt: '2026-01-05T01:00:00Z' }))
+  expect(record.updatedAt).toBe('2026-01-05T01:00:00.000Z')
+})
+
+test('drops unknown fields, such as an embedded lookup history', () => {
+  const qso = createWireQso()
+  expect(parseRecord('qsos', { ...qso, lookup: { history: [qso] } })).toEqual({ record: qso })
+})
+
+test('reduces a tombstone with invalid content to the purged form', () => {
+  const { id, updatedAt } = createWireQso()
+  const purgedForm = { id, updatedAt, deleted: true }
+  expect(parseRecord('qsos', { ...purgedForm, callsign: null })).toEqual({ record: purgedForm })
+})
