@@ -18,12 +18,14 @@ export const ASCII_INPUT_PROPS = {
 
 /**
  * The app's one text input: an outlined box with a permanent `label`, and its `error`, `warning` or `hint` below.
+ * `isInvalid` marks the box for a caller that shows the error itself.
  * `accessory` is an element at the end of the box. `ref` and any other prop go to the TextInput.
  */
 export function TextField({
   ref,
   label,
   error,
+  isInvalid = Boolean(error),
   warning,
   hint,
   accessory,
@@ -52,14 +54,14 @@ export function TextField({
 
   const note = error || warning || hint
   const noteColor = (error && 'error') || (warning && 'warning') || 'secondaryText'
-  const borderColor = colors[(error && 'error') || (isFocused && focusColor) || 'outline']
+  const borderColor = colors[(isInvalid && 'error') || (isFocused && focusColor) || 'outline']
   // A line height misplaces the text of a single-line input on iOS.
   const { lineHeight, ...fontStyle } = typography[textVariant]
   return (
     <View style={[styles.field, style]}>
-      <View style={[styles.box, (isFocused || error) && styles.emphasizedBox, { borderColor }]}>
+      <View style={[styles.box, (isFocused || isInvalid) && styles.emphasizedBox, { borderColor }]}>
         <Pressable accessible={false} tabIndex={-1} style={styles.content} onPress={() => inputRef.current.focus()}>
-          <Text aria-hidden variant="label" color={error ? 'error' : 'secondaryText'} numberOfLines={1}>
+          <Text aria-hidden variant="label" color={isInvalid ? 'error' : 'secondaryText'} numberOfLines={1}>
             {label}
           </Text>
           <TextInput
