@@ -1,1 +1,6 @@
-export {}
+export { buildCarryOver, createNewForm } from './carryOver.js'
+export { applyArea, applyFill, applySuggestion, changeField } from './changeForm.js'
+export { getFormTimestamp, hasTypedDate, pinFormTime, resumeDraft } from './formTime.js'
+export { createEditForm, getQsoChanges, getQsoInput } from './qsoConversion.js'
+export { hasFormChanges, LOCATION_FIELDS_BY_SIDE, pickFields } from './qsoForm.js'
+export { validateField, validateForm } from './validateForm.js'
