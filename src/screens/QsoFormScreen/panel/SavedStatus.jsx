@@ -1,0 +1,71 @@
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+
+import { joinSummary } from '../../../i18n/createFormatters.js'
+import { useCountDayQsosQuery } from '../../../store/entry/entryApi.js'
+import { qsoApi } from '../../../store/qsos/qsoApi.js'
+import { useStyles } from '../../../styles/useStyles.js'
+import { Button, Icon, Text } from '../../../ui/index.js'
+import { useFormatters } from '../../hooks/useFormatters.js'
+import { useWrite } from '../../hooks/useWrite.js'
+
+export function StatusLine({ icon, iconColor, message, children }) {
+  const styles = useStyles(createStyles)
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
+  return (
+    <View role="status" style={styles.line}>
+      <Icon name={icon} size={20} color={iconColor} />
+      <Text variant="caption" color="secondaryText" style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </View>
+  )
+}
+
+/** Reports the contact that was just stored, with the count for its day. Undo deletes it, then calls `onUndo`. */
+export function SavedStatus({ qso, onUndo }) {
+  const { t } = useTranslation()
+  const { timeZone, getDate, getToday, formatShortDate } = useFormatters()
+  const [setQsoDeleted] = useWrite(qsoApi.endpoints.setQsoDeleted)
+  const [isUndone, setIsUndone] = useState(false)
+  const date = getDate(qso.datetimeUtc)
+  const { data: count } = useCountDayQsosQuery({ date, timeZone })
+  const { callsign } = qso
+
+  async function undoSave() {
+    const { isSaved } = await setQsoDeleted({ id: qso.id, deleted: true })
+    if (!isSaved) return
+    setIsUndone(true)
+    onUndo()
+  }
+
+  if (isUndone) return <StatusLine icon="undo" message={t('entry.saved.undone', { callsign })} />
+  const countKey = date === getToday() ? 'entry.saved.todayCount' : 'entry.saved.dayCount'
+  const message = joinSummary([
+    t('entry.saved.callsign', { callsign }),
+    count && t(countKey, { count, date: formatShortDate(date) })
+  ])
+  return (
+    <StatusLine icon="check-circle" iconColor="success" message={message}>
+      <Button variant="text" label={t('common.undo')} onPress={undoSave} />
+    </StatusLine>
+  )
+}
+
+const createStyles = ({ spacing, sizes }) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    marginBottom: -spacing.md,
+    paddingLeft: spacing.lg,
+    zIndex: 1
+  },
+  message: { flex: 1 }
+})
