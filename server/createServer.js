@@ -8,6 +8,17 @@ import { compileValidator } from './validation.js'
 
 const REQUEST_TIMEOUT_MS = 60_000
 
+/** Without this, the connection of a request that ends during shutdown stays open until its keep-alive timeout. */
+function disableKeepAliveOnClose(app) {
+  let isClosing = false
+  app.addHook('preClose', async () => {
+    isClosing = true
+  })
+  app.addHook('onSend', async (request, reply) => {
+    if (isClosing) reply.header('Connection', 'close')
+  })
+}
+
 /** Returns the Fastify instance with every route registered. The caller owns `pool`. */
 export async function createServer({ settings, pool, providers, logStream }) {
   const app = Fastify({
@@ -24,6 +35,7 @@ export async function createServer({ settings, pool, providers, logStream }) {
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'routeNotFound', 'No route matches the request method and path')
   })
+  disableKeepAliveOnClose(app)
   await registerRateLimits(app, settings)
 
   app.get('/health', { config: { rateLimit: false }, exposeHeadRoute: true }, async () => {
