@@ -15,8 +15,10 @@ beforeEach(async () => {
   device = await openTestStore({ config: { apiUrl: server.url } })
 })
 
+/** Subscribes to the lookup as a screen does; RTK Query aborts a pending query that has no subscriber. */
 function lookUpStation(callsign, { isOnline = true } = {}) {
-  return device.callEndpoint(lookupApi.endpoints.lookUpStation, { callsign, isOnline })
+  const thunk = lookupApi.endpoints.lookUpStation.initiate({ callsign, isOnline }, { forceRefetch: true })
+  return device.store.dispatch(thunk).unwrap()
 }
 
 const getMemberStatus = async (callsign) => (await lookUpStation(callsign)).entry.result.memberStatus
