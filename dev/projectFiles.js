@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto'
 import { readdirSync, readFileSync, statSync } from 'node:fs'
+import { tmpdir, userInfo } from 'node:os'
 import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 
 export const PROJECT_DIRECTORY = path.dirname(path.dirname(fileURLToPath(import.meta.url)))
+
+/** Holds entries that are keyed by content, so every checkout of one user can share it. */
+export const CACHE_DIRECTORY = path.join(tmpdir(), `yamabiko-cache-${userInfo().uid}`)
 
 export function resolveProjectPath(...segments) {
   return path.join(PROJECT_DIRECTORY, ...segments)

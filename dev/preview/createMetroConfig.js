@@ -1,9 +1,9 @@
-import { availableParallelism, tmpdir, userInfo } from 'node:os'
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
 
 import { getDefaultConfig, mergeConfig } from '@react-native/metro-config'
 
-import { PROJECT_DIRECTORY } from '../projectFiles.js'
+import { CACHE_DIRECTORY, PROJECT_DIRECTORY } from '../projectFiles.js'
 
 const MAX_WORKER_COUNT = 3
 
@@ -20,9 +20,7 @@ export function createMetroConfig() {
   const escapedProjectDirectory = PROJECT_DIRECTORY.replace(/\W/g, '\\$&')
   return mergeConfig(getDefaultConfig(PROJECT_DIRECTORY), {
     maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    cacheStores: ({ FileStore }) => [
-      new FileStore({ root: path.join(tmpdir(), `yamabiko-preview-cache-${userInfo().uid}`) })
-    ],
+    cacheStores: ({ FileStore }) => [new FileStore({ root: path.join(CACHE_DIRECTORY, 'metro') })],
     reporter: { update: (event) => event.type === 'bundling_error' && console.error(event.error.message) },
     watchFolders: [PROJECT_DIRECTORY],
     resolver: {
