@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Icon } from './Icon.jsx'
 import { ListRow } from './ListRow.jsx'
 
-/** A single choice among `options` (`{ value, label, description }`), one list row each. */
+/** A single choice among `options` (`{ value, label, description }`). An option's `accessory` replaces its radio icon. */
 export function RadioList({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label}>
@@ -17,10 +17,12 @@ export function RadioList({ label, options, value, onChange }) {
             title={option.label}
             description={option.description}
             accessory={
-              <Icon
-                name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                color={isSelected ? 'primary' : 'outline'}
-              />
+              option.accessory ?? (
+                <Icon
+                  name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                  color={isSelected ? 'primary' : 'outline'}
+                />
+              )
             }
             onPress={() => onChange(option.value)}
           />
