@@ -3,7 +3,7 @@ import { parseFirstRecords } from './csv/createCsvTokenizer.js'
 import { findHeaderField } from './generic/headerNames.js'
 import { hasHamlogShape, isCertainHamlogRow } from './hamlog/readHamlogRecord.js'
 import { isDateText } from './values/dates.js'
-import { isZlogHeader, isZlogRow } from './zlog/readZlogRecord.js'
+import { isZlogHeader, isZlogRow } from './zlog/createZlogReader.js'
 
 const DELIMITERS = [',', '\t', ';']
 const INSPECTED_ROW_COUNT = 30
@@ -44,7 +44,8 @@ function findFirstTableLine(records) {
 function detectZlogLayout(records) {
   const header = records.find((record) => isZlogHeader(record.cells))
   if (!header && !records.some((record) => isZlogRow(record.cells))) return null
-  return { isCertain: true, firstLine: header ? header.line + 1 : findFirstTableLine(records) }
+  const firstLine = header ? header.line + 1 : findFirstTableLine(records)
+  return { isCertain: true, firstLine, headers: header?.cells ?? [] }
 }
 
 function detectHamlogLayout(records, isChosen) {

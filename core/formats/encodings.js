@@ -34,10 +34,11 @@ async function collectNonAsciiSample(bytes, finishStep) {
     for (let index = 0; index < block.length; index++) {
       const byte = block[index]
       if (byte >= (isInsideWord ? MIN_TRAIL_BYTE : 0x80)) {
+        // Only at the start of the file can a word be a byte order mark.
+        if (!isInsideWord && offset + index > 0) sample.push(SPACE_BYTE)
         sample.push(byte)
         isInsideWord = true
       } else if (isInsideWord) {
-        sample.push(SPACE_BYTE)
         isInsideWord = false
         if (sample.length >= SAMPLE_BYTE_COUNT) return sample
       }

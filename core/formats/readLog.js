@@ -11,7 +11,7 @@ import { LogRefusal, RowFailure } from './errors.js'
 import { createGenericReader } from './generic/createGenericReader.js'
 import { readHamlogRecord } from './hamlog/readHamlogRecord.js'
 import { checkFileSize, checkRowCount, checkRowSize, checkSourceLength } from './limits.js'
-import { readZlogRecord } from './zlog/readZlogRecord.js'
+import { createZlogReader } from './zlog/createZlogReader.js'
 
 export const IMPORT_FORMATS = ['hamlog-csv', 'zlog-csv', 'generic-csv', 'adif']
 
@@ -42,11 +42,15 @@ function createLayoutRefusal(headText, options) {
   return new LogRefusal('notALog', 'The file is neither ADIF nor a CSV table with callsigns and dates.')
 }
 
+/** Fixed-width exports pad text with U+0000, which neither database can store, and DOS ends a file with U+001A. */
+function replacePadding(text) {
+  return text.replaceAll('\0', ' ').replaceAll('\x1a', ' ')
+}
+
 /** Decodes `buffer` in steps and splits it into `records`, each with its `line` and `sourceLength`. */
 async function tokenizeLog(buffer, encoding, options, reportProgress) {
   const decoder = iconv.getDecoder(encoding)
-  // Fixed-width exports pad text with U+0000, which neither database can store.
-  const decodeStep = (offset) => decoder.write(buffer.slice(offset, offset + STEP_SIZE)).replaceAll('\0', ' ')
+  const decodeStep = (offset) => replacePadding(decoder.write(buffer.slice(offset, offset + STEP_SIZE)))
 
   const headText = decodeStep(0)
   const layout = detectLayout(headText, options.format)
@@ -67,7 +71,7 @@ async function tokenizeLog(buffer, encoding, options, reportProgress) {
 function createRecordReader({ format, headers }, records, options) {
   if (format === 'adif') return { readRecord: readAdifRecord, exportFormat: 'adif' }
   if (format === 'hamlog-csv') return { readRecord: readHamlogRecord, exportFormat: 'hamlog' }
-  if (format === 'zlog-csv') return { readRecord: readZlogRecord }
+  if (format === 'zlog-csv') return createZlogReader(headers)
   return isBackupHeader(headers) ? createBackupReader(headers) : createGenericReader(headers, records, options)
 }
 

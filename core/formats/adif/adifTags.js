@@ -1,6 +1,7 @@
-import { findBandByName, getBand } from '../../bands.js'
+import { getBand } from '../../bands.js'
 import { isApproximatePosition } from '../../geo/positions.js'
 import { getMyLocation, getTheirLocation } from '../../qsos/qsoFields.js'
+import { isNominalFrequency } from '../values/frequencies.js'
 import { replaceLineBreaks } from '../values/lineBreaks.js'
 import { formatAdifLocation } from '../values/positions.js'
 import { getAdifMode } from './adifModes.js'
@@ -14,8 +15,8 @@ const QSL_ROUTE_VALUES = { bureau: 'B', direct: 'D' }
 /** A band name typed as the frequency, such as 1200, lies outside its band, and other programs reject that. */
 function formatFrequency({ frequencyMhz }) {
   if (!/^\d*\.?\d*$/.test(frequencyMhz)) return null
-  const band = findBandByName(getBand(frequencyMhz))
-  return band && Number(frequencyMhz) < Number(band.lowerMhz) ? null : frequencyMhz
+  const band = getBand(frequencyMhz)
+  return band && isNominalFrequency(frequencyMhz, band) ? null : frequencyMhz
 }
 
 function formatCounty(areaCode) {

@@ -3,23 +3,23 @@ import { validate as isUuid } from 'uuid'
 import { MODES } from '../../modes.js'
 import { buildQso } from '../../qsos/buildQso.js'
 import { createCellCollector } from '../csv/createCellCollector.js'
+import { getHeaderName } from '../csv/getHeaderName.js'
 import { readQslCells } from '../generic/readQslCells.js'
-import { readAreaCode } from '../values/areaCodes.js'
+import { readStationCells } from '../generic/readStationCells.js'
 import { readCallsign } from '../values/callsigns.js'
 import { parseBand, parseFrequency } from '../values/frequencies.js'
 import { parseMode } from '../values/modes.js'
-import { parseAltitudeM, parsePowerW } from '../values/numbers.js'
 import { parsePosition } from '../values/positions.js'
 import { readTimestamp } from '../values/timestamps.js'
 import { BACKUP_HEADERS } from './backupColumns.js'
 
 const IDENTIFYING_HEADERS = ['id', 'callsign', 'datetimeUtc', 'sourceFields']
-const HEADERS_BY_LOWER_CASE = new Map(BACKUP_HEADERS.map((header) => [header.toLowerCase(), header]))
+const HEADERS_BY_NAME = new Map(BACKUP_HEADERS.map((header) => [getHeaderName(header), header]))
 const TIMESTAMP_OPTIONS = { timeZone: 'UTC' }
 const DATE_ORDERS = ['YMD']
 
 function findBackupHeader(cell) {
-  return HEADERS_BY_LOWER_CASE.get(cell.trim().toLowerCase())
+  return HEADERS_BY_NAME.get(getHeaderName(cell))
 }
 
 export function isBackupHeader(headerCells) {
@@ -63,17 +63,15 @@ function readSourceFields({ texts, otherTexts }) {
   return { ...sourceFields, csv: { ...sourceFields?.csv, ...otherTexts } }
 }
 
-/** Keeps the stored text, except for the decimal comma of a European spreadsheet. */
+/** Keeps the digits as they were typed, unless a spreadsheet has rewritten the number. */
 function readStoredFrequency(text) {
-  return (text?.includes(',') && parseFrequency(text, ['mhz'])) || text
+  return (text && /[^\d.]/.test(text) && parseFrequency(text, ['mhz'])) || text
 }
 
 function readBackupRow(row) {
   const { texts } = row
-  const theirPosition = parsePosition(texts.theirLat, texts.theirLon)
-  const myPosition = parsePosition(texts.myLat, texts.myLon)
   const { mode, submode } = MODES.includes(texts.mode) ? texts : parseMode(texts.mode, texts.submode)
-  const qso = buildQso({
+  const input = Object.assign(readStationCells(texts, parsePosition), readQslCells(row, DATE_ORDERS), {
     callsign: readCallsign(texts.callsign),
     datetimeUtc: isIsoTimestamp(texts.datetimeUtc)
       ? texts.datetimeUtc
@@ -82,29 +80,16 @@ function readBackupRow(row) {
     band: parseBand(texts.band),
     mode,
     submode,
-    rstSent: texts.rstSent,
-    rstRcvd: texts.rstRcvd,
-    name: texts.name,
-    theirQth: texts.theirQth,
-    theirAreaCode: readAreaCode(texts.theirAreaCode),
-    theirGrid: texts.theirGrid,
-    theirLat: theirPosition?.lat,
-    theirLon: theirPosition?.lon,
     country: texts.country,
-    myCallsign: texts.myCallsign,
-    myQth: texts.myQth,
-    myAreaCode: readAreaCode(texts.myAreaCode),
-    myGrid: texts.myGrid,
-    myLat: myPosition?.lat,
-    myLon: myPosition?.lon,
-    myAltitudeM: parseAltitudeM(texts.myAltitudeM),
-    weather: texts.weather,
-    powerW: parsePowerW(texts.powerW),
     remarks: texts.remarks,
-    ...readQslCells(row, DATE_ORDERS),
     sourceFields: readSourceFields(row)
   })
-  return { qso, radioName: texts.radioName, antennaName: texts.antennaName, identity: readIdentity(texts) }
+  return {
+    qso: buildQso(input),
+    radioName: texts.radioName,
+    antennaName: texts.antennaName,
+    identity: readIdentity(texts)
+  }
 }
 
 /** Reads our own CSV export, also after a spreadsheet has saved it again. */

@@ -1,11 +1,12 @@
-import { normalizeSearchText } from '../../text.js'
+import { getHeaderName } from '../csv/getHeaderName.js'
 
 const MAX_HEADER_LENGTH = 60
 
-// Headers are compared in lower case without spaces and punctuation. Each field also answers to its own name.
+// The names are in the form of `getHeaderName`. Each field also answers to its own name.
 // As in HAMLOG, "his" report is the one sent and "my" report is the one received.
+// A bare "latitude" is left to the user, because it is the user's own in HAM Support and the other station's elsewhere.
 const HEADER_NAMES_BY_FIELD = {
-  callsign: `call hiscall hiscallsign theircall theircallsign dxcall othercallsign station stationworked callworked
+  callsign: `call hiscall hiscallsign theircall theircallsign dxcall othercall othercallsign station stationworked callworked
     worked コールサイン コール 相手局 相手局コールサイン 相手コールサイン 相手局コール 相手コール 交信相手 交信局 呼出符号 相手局呼出符号`,
   portable: 'ポータブル 移動エリア',
   date: `qsodate datetime dateandtime qsodatetime qsoat timestamp dateon startdate
@@ -25,18 +26,19 @@ const HEADER_NAMES_BY_FIELD = {
     'qth hisqth otherqth receivedqth location 相手局qth 相手qth 相手局運用地 相手運用地 住所 所在地 相手局所在地',
   theirAreaCode: `areacode jccjcg jcc jcg jccg jccjcgcode code cnty
     市郡区番号 市郡番号 市郡コード 市郡区コード jccjcgコード jccjcg番号 相手局jccjcg コード`,
-  theirGrid: 'grid gridsquare gridlocator locator gl hisgrid グリッド グリッドロケーター グリッドロケータ 相手局gl',
-  theirLat: 'lat latitude 緯度 相手局緯度',
-  theirLon: 'lon lng longitude 経度 相手局経度',
+  theirGrid:
+    'grid gridsquare gridlocator gridzone locator gl hisgrid グリッド グリッドロケーター グリッドロケータ 相手局gl',
+  theirLat: 'lat 相手局緯度',
+  theirLon: 'lon 相手局経度',
   myCallsign: 'mycall stationcallsign 自局 自局コールサイン 自局コール',
   myQth: 'mycity mylocation sentqth 自局qth 自局運用地 運用地 運用場所 移動地',
   myAreaCode: 'mycnty myjccjcg myjcc 自局jccjcg 自局市郡区番号',
   myGrid: 'mygridsquare mylocator mygl 自局gl 自局グリッド 自局グリッドロケーター',
   myLat: 'mylatitude 自局緯度',
   myLon: 'mylongitude 自局経度',
-  myAltitudeM: 'myaltitude 標高 自局標高',
+  myAltitudeM: 'myaltitude altitudeabovesealevel 標高 自局標高',
   weather: 'wx 天気 天候',
-  radioName: 'radio rig myrig transceiver リグ 無線機 使用リグ',
+  radioName: 'radio rig myrig rigmodel transceiver リグ 無線機 使用リグ',
   antennaName: 'antenna ant myantenna アンテナ 空中線 使用アンテナ',
   powerW: 'power pwr txpwr txpower watts 出力 送信出力 電力 空中線電力',
   qslRoute: 'qsl qslcard card qslsentvia qslカード カード qsl経路 qsl方法 qsl交換',
@@ -44,7 +46,7 @@ const HEADER_NAMES_BY_FIELD = {
   qslSentDate: 'qslsdate qsl発送日 発送日',
   qslRcvd: 'qslr qslreceived cardreceived qsl受領 qsl受 受領 受領済み カード受領',
   qslRcvdDate: 'qslrdate qslreceiveddate qsl受領日 受領日',
-  remarks: `remark remarks1 remarks2 comment comments note notes memo otherinformation
+  remarks: `remark remarks1 remarks2 rmks1 rmks2 comment comments note notes memo otherinformation
     備考 備考1 備考2 メモ コメント 記事 摘要`
 }
 
@@ -57,17 +59,10 @@ const FIELDS_BY_HEADER_NAME = new Map(
   )
 )
 
-function removePunctuation(text) {
-  return text.replace(/[\s_\-./()[\]:#&'・]/g, '')
-}
-
 /** Returns the member of `CSV_COLUMN_FIELDS` that `header` names, with or without a unit or zone, or null. */
 export function findHeaderField(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return null
-  const text = normalizeSearchText(header)
-  const nameWithoutUnit = removePunctuation(text.replace(/[([].*[)\]]/, '')).replace(
-    /^(utc|jst)|(utc|jst|[kmg]?hz)$/,
-    ''
-  )
-  return FIELDS_BY_HEADER_NAME.get(removePunctuation(text)) ?? FIELDS_BY_HEADER_NAME.get(nameWithoutUnit) ?? null
+  const headerWithoutUnit = header.replace(/[([（［].*[)\]）］]/, '')
+  const nameWithoutUnit = getHeaderName(headerWithoutUnit).replace(/^(utc|jst)|(utc|jst|[kmg]?hz)$/, '')
+  return FIELDS_BY_HEADER_NAME.get(getHeaderName(header)) ?? FIELDS_BY_HEADER_NAME.get(nameWithoutUnit) ?? null
 }

@@ -2,16 +2,16 @@ import { normalizeCallsign, validateCallsign } from '../../callsigns.js'
 import { buildQso } from '../../qsos/buildQso.js'
 import { RowFailure } from '../errors.js'
 import { buildSourceFields } from '../sourceFields.js'
-import { readAreaCode } from '../values/areaCodes.js'
 import { readCallsign } from '../values/callsigns.js'
 import { parseBand, readFrequencyOrBand } from '../values/frequencies.js'
 import { replaceLineBreaks } from '../values/lineBreaks.js'
 import { parseMode } from '../values/modes.js'
-import { parseAltitudeM, parsePowerW, restoreInteger } from '../values/numbers.js'
+import { restoreInteger } from '../values/numbers.js'
 import { parseKnownPosition } from '../values/positions.js'
 import { readTimestamp } from '../values/timestamps.js'
 import { isAmbiguousDate } from './inferDateOrder.js'
 import { readQslCells } from './readQslCells.js'
+import { readStationCells } from './readStationCells.js'
 
 // The fields that stay empty if their cell cannot be read.
 const PARSED_FIELDS = ['band', 'submode', 'theirLat', 'theirLon', 'myLat', 'myLon', 'myAltitudeM', 'powerW']
@@ -36,7 +36,7 @@ function readRowTimestamp(texts, { dateOrders, isDateOrderOpen, timeZone, hasSec
   // `903.0` is a number that was once 0903, while `9.00` is nine o'clock.
   const timeText = texts.time?.indexOf('.') > 2 ? restoreInteger(texts.time) : texts.time
   return readTimestamp(restoreInteger(texts.date), timeText, {
-    timeZone: texts.timeZone?.toUpperCase() ?? timeZone,
+    timeZone: texts.timeZone ?? timeZone,
     dateOrder: dateOrders[0],
     hasSeconds
   })
@@ -56,36 +56,15 @@ export function readGenericRow(row, options) {
   const namedBand = readBand(restoreInteger(texts.band), options.bandUnit)
   const { frequencyMhz, band } = readFrequencyOrBand(texts.frequencyMhz, options.frequencyUnits, namedBand)
   const { mode, submode } = parseMode(texts.mode, texts.submode)
-  const theirPosition = parseKnownPosition(texts.theirLat, texts.theirLon)
-  const myPosition = parseKnownPosition(texts.myLat, texts.myLon)
-
-  const input = {
+  const input = Object.assign(readStationCells(texts, parseKnownPosition), readQslCells(row, options.dateOrders), {
     callsign,
     datetimeUtc,
     frequencyMhz,
     band,
     mode,
     submode,
-    rstSent: restoreInteger(texts.rstSent),
-    rstRcvd: restoreInteger(texts.rstRcvd),
-    name: texts.name,
-    theirQth: texts.theirQth,
-    theirAreaCode: readAreaCode(texts.theirAreaCode),
-    theirGrid: texts.theirGrid,
-    theirLat: theirPosition?.lat,
-    theirLon: theirPosition?.lon,
-    myCallsign: texts.myCallsign,
-    myQth: texts.myQth,
-    myAreaCode: readAreaCode(texts.myAreaCode),
-    myGrid: texts.myGrid,
-    myLat: myPosition?.lat,
-    myLon: myPosition?.lon,
-    myAltitudeM: parseAltitudeM(texts.myAltitudeM),
-    weather: texts.weather,
-    powerW: parsePowerW(texts.powerW),
-    remarks: texts.remarks && replaceLineBreaks(texts.remarks, '\n'),
-    ...readQslCells(row, options.dateOrders)
-  }
+    remarks: texts.remarks && replaceLineBreaks(texts.remarks, '\n')
+  })
 
   for (const field of PARSED_FIELDS) {
     if (texts[field] && input[field] == null) otherTexts[field] = texts[field]

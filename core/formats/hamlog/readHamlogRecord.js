@@ -18,7 +18,8 @@ const QSL_ROUTES_BY_LETTER = { J: 'bureau', M: 'bureau', B: 'bureau', D: 'direct
 
 /** HAMLOG can write a record number before the callsign, which moves the time to the fourth cell. */
 function dropRecordNumber(cells) {
-  const hasRecordNumber = /^\s*\d+(\.0)?\s*$/.test(cells[0]) && cells.length > 3 && !cells[2].includes(':')
+  if (cells.length < 4 || cells[2].includes(':')) return cells
+  const hasRecordNumber = cells[3].includes(':') || /^\d+$/.test(cells[0])
   return hasRecordNumber ? cells.slice(1) : cells
 }
 

@@ -26,7 +26,7 @@ export function padNumber(number) {
 }
 
 /** Returns `YYYY-MM-DD`, or null if no such day exists. */
-export function formatDate(year, month, day) {
+function formatDate(year, month, day) {
   if (!(year >= MIN_YEAR && year <= MAX_YEAR && month >= 1 && month <= 12 && day >= 1)) return null
   if (day > 28 && day > new Date(Date.UTC(year, month, 0)).getUTCDate()) return null
   return `${year}-${padNumber(month)}-${padNumber(day)}`

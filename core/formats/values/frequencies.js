@@ -28,6 +28,11 @@ function findLabelledBand(text) {
   return BAND_NAMES_BY_LABEL.get(label) ?? BAND_NAMES_BY_LABEL.get(label.replace(/(mhz|hz|m)$/, '')) ?? null
 }
 
+/** Tests for a number such as 10 or 1200, which names the band `bandName` but lies below its edges. */
+export function isNominalFrequency(frequencyMhz, bandName) {
+  return Number(frequencyMhz) < Number(findBandByName(bandName).lowerMhz)
+}
+
 function convertToMhz(decimal, unit) {
   const exponent = MHZ_EXPONENTS_BY_UNIT.get(unit)
   return exponent === 0 ? decimal : new Decimal(`${decimal}e${exponent}`).toFixed()
@@ -53,8 +58,9 @@ export function parseFrequency(text, units, band = null) {
       if (unit !== defaultUnit && Number(reading) < MIN_KHZ_VALUE) continue
       const frequencyMhz = convertToMhz(reading, unit)
       const frequencyBand = getBand(frequencyMhz)
-      if (frequencyBand && (!band || frequencyBand === band)) return frequencyMhz
-      if (frequencyBand) frequencyInOtherBand ??= frequencyMhz
+      if (!frequencyBand) continue
+      if (band ? frequencyBand === band : !isNominalFrequency(frequencyMhz, frequencyBand)) return frequencyMhz
+      frequencyInOtherBand ??= frequencyMhz
     }
   }
   return frequencyInOtherBand ?? convertToMhz(readings[0], defaultUnit)

@@ -36,7 +36,7 @@ const RESULTS_BY_ALIAS = new Map(
 function getModeKey(text) {
   return normalizeText(text)
     .toUpperCase()
-    .replace(/[-_ ()]/g, '')
+    .replace(/[-_ ().]/g, '')
 }
 
 /** Returns the ADIF submode of DIGITALVOICE that `text` names, or null. */

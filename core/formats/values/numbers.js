@@ -49,6 +49,11 @@ const POWER_EXPONENTS = new Map(Object.entries({ '': 0, w: 0, watt: 0, watts: 0,
 const ALTITUDE_EXPONENTS = new Map(Object.entries({ '': 0, m: 0 }))
 const DEGREE_EXPONENTS = new Map(Object.entries({ '': 0, '°': 0 }))
 
+/** Drops the thousands points of `1.000` if `frequencyText`, from the same row, has a decimal comma. */
+export function removeThousandsPoints(text, frequencyText) {
+  return text && /,\d+$/.test(frequencyText) ? text.replace(/^([1-9]\d{0,2})\.(\d{3})$/, '$1$2') : text
+}
+
 export function parsePowerW(text) {
   return parseNumber(text, POWER_EXPONENTS)
 }

@@ -15,10 +15,12 @@ const SEPARATED_TIME_PATTERN =
 const COMPACT_TIME_PATTERN = /^(\d{1,6}) ?(\D.*)?$/
 
 /** Returns the offset from UTC in seconds for `JST`, HAMLOG's `J`, `+09:00` and the like, or null. */
-export function parseZoneOffset(text) {
+function parseZoneOffset(zoneText) {
+  const text = OFFSET_HOURS_BY_ZONE_NAME.has(zoneText)
+    ? zoneText
+    : normalizeText(zoneText).toUpperCase().replace(/[().]/g, '')
   const offsetHours = OFFSET_HOURS_BY_ZONE_NAME.get(text)
   if (offsetHours !== undefined) return offsetHours * HOUR_SECONDS
-  if (text[0] === '(' && text.endsWith(')')) return parseZoneOffset(text.slice(1, -1))
   const match = OFFSET_PATTERN.exec(text)
   return match && (match[1] === '-' ? -1 : 1) * (Number(match[2]) * HOUR_SECONDS + Number(match[3] ?? 0) * 60)
 }
@@ -51,7 +53,7 @@ function parseCompactTime(text, hasSeconds) {
  * Returns `{ seconds, offsetSeconds }` for a time of day, or null. `offsetSeconds` is null if `text` names no zone.
  * Bare digits may have lost leading zeros in a spreadsheet; `hasSeconds` says that they were `HHMMSS`, not `HHMM`.
  */
-export function parseTime(text, hasSeconds = false) {
+function parseTime(text, hasSeconds = false) {
   if (text.length > MAX_TIME_TEXT_LENGTH) return null
   const timeText = normalizeText(text).toUpperCase()
   if (DAY_FRACTION_PATTERN.test(timeText)) {
@@ -78,7 +80,7 @@ export function readTimestamp(dateText, timeText, { timeZone, dateOrder, hasSeco
 
   const time = parseTime(timeText || parsedDate.timeText || '0:00', hasSeconds)
   if (!time) throw new RowFailure('timeInvalid', timeText || dateText)
-  const offsetSeconds = time.offsetSeconds ?? parseZoneOffset(timeZone.slice(0, MAX_TIME_TEXT_LENGTH))
+  const offsetSeconds = time.offsetSeconds ?? parseZoneOffset(timeZone)
   if (offsetSeconds === null) throw new RowFailure('timeInvalid', timeZone)
   return formatTimestamp(parsedDate.date, time.seconds - offsetSeconds)
 }
