@@ -4,14 +4,14 @@ import { AWARDS, listAwardGroups, listDeletedEntities } from './awardGroups.js'
 export const ENTITY_STATUSES = ['confirmed', 'worked', 'needed']
 
 /** Returns `confirmed` (a card arrived), `worked` (no card yet) or `needed`. */
-export function getEntityStatus(entity, statusesByKey) {
-  return statusesByKey[entity.key] ?? 'needed'
+export function getEntityStatus(entityKey, statusesByKey) {
+  return statusesByKey[entityKey] ?? 'needed'
 }
 
 /** Returns the number of `entities` in each of `ENTITY_STATUSES`, and their `total`. */
 export function countStatuses(entities, statusesByKey) {
   const counts = { confirmed: 0, worked: 0, needed: 0, total: entities.length }
-  for (const entity of entities) counts[getEntityStatus(entity, statusesByKey)] += 1
+  for (const entity of entities) counts[getEntityStatus(entity.key, statusesByKey)] += 1
   return counts
 }
 
