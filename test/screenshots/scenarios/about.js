@@ -1,0 +1,15 @@
+export async function showAbout({ openApp, captureState }) {
+  const { page, t, openTab, pressButton } = await openApp({})
+  await openTab('Settings')
+  await pressButton(t('settings.about.title'))
+  await page.getByText(t('about.weatherCredit')).waitFor()
+  await captureState('about')
+  await page.getByText(t('about.openSource')).scrollIntoViewIfNeeded()
+  await captureState('credits')
+  await pressButton(t('about.openSource'))
+  await page.getByText('@babel/runtime').waitFor()
+  await captureState('packages')
+  await pressButton('@react-native-async-storage')
+  await page.getByText('Permission is hereby granted').waitFor()
+  await captureState('license')
+}
