@@ -11,6 +11,8 @@ function waitForLayout(page) {
     const waitForFrame = () => new Promise(requestAnimationFrame)
     await waitForFrame()
     await new Promise((resolve) => setTimeout(resolve, delayMs))
+    // The preview's map redraws asynchronously.
+    while (document.querySelector('[data-is-drawing=true]')?.checkVisibility()) await waitForFrame()
     await document.fonts.ready
     await waitForFrame()
     await waitForFrame()
