@@ -1,13 +1,15 @@
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './localDatabase.js'
+import { printMessage } from './startMailSink.js'
 import { startServerWithStandIns } from './startServerWithStandIns.js'
 
 /**
  * Starts the development server on loopback, creating its database if it is missing. Only the database address is
  * read from `process.env`, so a production variable in the shell cannot direct a request to a live service.
  */
-export async function startDevServer({ port, databaseUrl = getDevDatabaseUrl(), environment } = {}) {
+export async function startDevServer({ port, environment }) {
+  const databaseUrl = getDevDatabaseUrl()
   await createDatabaseIfMissing(databaseUrl)
-  return startServerWithStandIns({
+  const server = await startServerWithStandIns({
     environment: {
       DATABASE_URL: databaseUrl,
       PORT: port,
@@ -17,4 +19,6 @@ export async function startDevServer({ port, databaseUrl = getDevDatabaseUrl(), 
       ...environment
     }
   })
+  server.standIns.mail.subscribe(printMessage)
+  return server
 }
