@@ -15,7 +15,7 @@ const LEASE_POLL_INTERVAL_MS = 100
  * A client is `{ fetchRecord(callsign, { signal, waitForSlot }) }`, or null if the source is disabled.
  * A `lookup` parameter is `{ source, callsign, maxAgeMs }`.
  */
-export function createSourceReader({ pool, settings, log, clients, retentionMs }) {
+export function createSourceReader({ pool, settings, log, clients }) {
   const pendingAnswersByKey = new Map()
 
   async function waitForSlot(source, signal) {
@@ -38,7 +38,6 @@ export function createSourceReader({ pool, settings, log, clients, retentionMs }
       }
       throw error
     }
-    await repository.deleteExpiredAnswers(pool, retentionMs)
     return repository.writeCachedAnswer(pool, lookup, record)
   }
 

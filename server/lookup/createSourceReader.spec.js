@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@yamabiko/core'
+
 import { requestLookup, setUpLookupServer } from '../../test/lookup/setUpLookupServer.js'
+import { startTestServer } from '../../test/server/startTestServer.js'
 import { waitUntil } from '../../test/server/waitUntil.js'
 import { reserveRequestSlot } from './lookupRepository.js'
-
-const HOUR_MS = 3_600_000
 
 const server = setUpLookupServer()
 
@@ -51,10 +52,14 @@ describe('cache', () => {
     expect(server.mic.requests).toHaveLength(1)
   })
 
-  it('deletes expired answers', async () => {
+  it('deletes expired answers in the cleanup task, which also runs at start-up', async () => {
     await requestLookup(server, 'JA1ABC')
     await setCacheAge('25 hours')
     await requestLookup(server, 'JA3QRG')
+
+    const secondServer = await startTestServer({ environment: { DATABASE_URL: server.databaseUrl } })
+    await secondServer.close()
+
     const { rows } = await server.pool.query('SELECT DISTINCT callsign FROM lookup_cache')
     expect(rows).toEqual([{ callsign: 'JA3QRG' }])
   })

@@ -3,9 +3,11 @@ import { buildLookupResult, isSearchableCallsign, isUnknownStation } from '@yama
 import { z } from 'zod'
 
 import { HttpError } from '../errors.js'
+import { scheduleHourlyTask } from '../scheduleHourlyTask.js'
 import { createJarlClient } from './createJarlClient.js'
 import { createMicClient } from './createMicClient.js'
 import { createSourceReader } from './createSourceReader.js'
+import { deleteExpiredAnswers } from './lookupRepository.js'
 
 // The app's own timeout is 8 s, and the reply has to reach it within that time.
 const MAX_LOOKUP_TIMEOUT_MS = 7_000
@@ -56,13 +58,9 @@ export function createProviders(settings) {
 }
 
 export async function registerRoutes(app, { settings, pool, providers }) {
-  const { readSources } = createSourceReader({
-    pool,
-    settings,
-    log: app.log,
-    clients: { mic: providers.mic, jarl: providers.jarl },
-    retentionMs: CACHE_MAX_AGE_MS
-  })
+  const clients = { mic: providers.mic, jarl: providers.jarl }
+  const { readSources } = createSourceReader({ pool, settings, log: app.log, clients })
+  scheduleHourlyTask(app, 'deleteExpiredAnswers', () => deleteExpiredAnswers(pool, CACHE_MAX_AGE_MS))
 
   // A wildcard, so that the slash in JA1ABC/7 works with or without percent-encoding.
   app.get('/lookup/*', ROUTE_OPTIONS, async (request) => {
