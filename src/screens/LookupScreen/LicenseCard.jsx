@@ -49,24 +49,18 @@ function LicenseDetails({ callsign, result, onUseLocation }) {
   const { formatDate } = useFormatters()
   const { address, areaCode, licensee, expiry, bands, licenses } = result
   const isExpired = isLicenseExpired(result)
+  const locationKey = isPortableCallsign(callsign) ? 'lookup.license.homeLocation' : 'lookup.license.location'
   const items = [
-    {
-      label: t(isPortableCallsign(callsign) ? 'lookup.license.homeLocation' : 'lookup.license.location'),
-      value: address
-    },
+    { label: t(locationKey), value: address, isWide: true },
     { label: t('common.fields.areaCode'), value: areaCode, isMono: true },
+    { label: t('lookup.license.validUntil'), value: expiry && formatDate(expiry) },
     {
       label: t('lookup.license.licensee'),
       value: licensee ?? t('lookup.license.notPublished'),
       isMuted: !licensee,
       isWide: Boolean(licensee)
     },
-    { label: t('lookup.license.validUntil'), value: expiry && formatDate(expiry) },
-    licenses.length === 1 && {
-      label: t('lookup.license.type'),
-      value: getLicenseTypeLabel(licenses[0], t),
-      isWide: !licensee
-    }
+    licenses.length === 1 && { label: t('lookup.license.type'), value: getLicenseTypeLabel(licenses[0], t) }
   ]
   return (
     <>
