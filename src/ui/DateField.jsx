@@ -63,4 +63,6 @@ export function DateField({ label, value, onChangeText, ...fieldProps }) {
   )
 }
 
-const createStyles = ({ colors }) => ({ calendar: { height: 420, flexShrink: 1, backgroundColor: colors.surface } })
+const createStyles = ({ colors }) => ({
+  calendar: { height: 420, flexShrink: 1, backgroundColor: colors.surfaceRaised }
+})

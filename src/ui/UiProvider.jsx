@@ -5,8 +5,11 @@ import { PaperProvider } from 'react-native-paper'
 
 import { createI18n } from '../i18n/createI18n.js'
 import { createTheme } from '../styles/theme.js'
+import { IconGlyph } from './Icon.jsx'
 import { SnackbarHost } from './SnackbarHost.jsx'
 import { SnackbarProvider } from './SnackbarProvider.jsx'
+
+const PAPER_SETTINGS = { icon: (iconProps) => <IconGlyph {...iconProps} /> }
 
 /** Provides translations in `language`, the snackbar, and the theme for `themeSetting` (`system`, `light`, `dark`). */
 export function UiProvider({ language, themeSetting, children }) {
@@ -17,7 +20,7 @@ export function UiProvider({ language, themeSetting, children }) {
   return (
     <I18nextProvider i18n={i18n}>
       <SnackbarProvider>
-        <PaperProvider theme={theme}>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
           <StatusBar barStyle="light-content" />
           {children}
           <SnackbarHost />

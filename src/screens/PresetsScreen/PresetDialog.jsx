@@ -48,6 +48,7 @@ export function PresetDialog({ preset, onSaved, onDismiss }) {
         id && {
           title: t('settings.presets.deleteTitle', { name: preset.name }),
           message: t('settings.presets.deleteMessage'),
+          confirmLabel: t('common.delete'),
           onConfirm: handleDelete
         }
       }

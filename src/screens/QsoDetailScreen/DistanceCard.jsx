@@ -17,7 +17,7 @@ export function DistanceCard({ qso }) {
     <Card style={styles.card}>
       <QsoMap qso={qso} />
       <View accessible style={styles.caption}>
-        <Text variant="caption" color="secondaryText" numberOfLines={2} style={styles.path}>
+        <Text variant="caption" color="secondaryText" numberOfLines={3} style={styles.path}>
           {myLocation && theirLocation ? `${myLocation} → ${theirLocation}` : t('common.fields.distance')}
         </Text>
         <Text variant="monoStrong">{getDistanceLabel(qso, t, formatters) ?? MISSING_VALUE}</Text>
@@ -36,5 +36,5 @@ const createStyles = ({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md
   },
-  path: { flexGrow: 1, flexShrink: 1 }
+  path: { flex: 1, minWidth: 120 }
 })

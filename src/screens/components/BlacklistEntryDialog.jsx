@@ -44,6 +44,7 @@ export function BlacklistEntryDialog({ callsign: initialCallsign = '', onDismiss
         editedEntry && {
           title: t('settings.blacklist.deleteTitle', { callsign: editedEntry.callsign }),
           message: t('settings.blacklist.deleteMessage'),
+          confirmLabel: t('settings.blacklist.remove'),
           onConfirm: handleDelete
         }
       }

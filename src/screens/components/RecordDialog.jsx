@@ -5,8 +5,9 @@ import { useStyles } from '../../styles/useStyles.js'
 import { Button, ConfirmDialog, Dialog, Notice } from '../../ui/index.js'
 
 /**
- * A dialog that edits one small record, with Cancel and Save. `deletion` (`{ title, message, onConfirm }`) adds a
- * Delete button with its confirmation. `errorMessage` reports a failed write.
+ * A dialog that edits one small record, with Cancel and Save. `deletion`
+ * (`{ title, message, confirmLabel, onConfirm }`) adds a Delete button with its confirmation.
+ * `errorMessage` reports a failed write.
  */
 export function RecordDialog({ errorMessage, deletion, onSave, children, ...dialogProps }) {
   const styles = useStyles(createStyles)
@@ -43,7 +44,7 @@ export function RecordDialog({ errorMessage, deletion, onSave, children, ...dial
           isDestructive
           title={deletion.title}
           message={deletion.message}
-          confirmLabel={t('common.delete')}
+          confirmLabel={deletion.confirmLabel}
           onConfirm={confirmDeletion}
           onCancel={() => setIsConfirmingDeletion(false)}
         />
