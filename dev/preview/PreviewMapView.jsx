@@ -32,7 +32,9 @@ async function loadResources() {
     loadScript('/vendor/maplibre-gl/maplibre-gl.js')
   ])
   const [{ geometry }] = convertTopology(topology, topology.objects.land).features
-  return { type: 'MultiPolygon', coordinates: geometry.coordinates.map((polygon) => polygon.map(unwrapRing)) }
+  // Within one MultiPolygon, MapLibre can mistake a simplified island for a hole in another polygon.
+  const geometries = geometry.coordinates.map((rings) => ({ type: 'Polygon', coordinates: rings.map(unwrapRing) }))
+  return { type: 'GeometryCollection', geometries }
 }
 
 /** Converts a layer style of @rnmapbox/maps to a MapLibre layer. */
@@ -96,11 +98,20 @@ export function PreviewMapView({ scene, colors, isDark, onError }) {
       const features = map.queryRenderedFeatures({ layers: ['stations-circle'] })
       setVisibleLabels([...new Set(features.map(({ properties }) => properties.label))].sort())
     })
-    return () => map.remove()
+    return () => {
+      map.remove()
+      setVisibleLabels(null)
+    }
   }, [land, scene, colors, isDark])
 
-  // End-to-end tests read the stations that were really drawn inside the frame from `data-visible-stations`.
+  // Screenshots wait for `data-is-drawing`, and tests read the stations inside the frame from `data-visible-stations`.
   return (
-    <div ref={containerRef} aria-hidden data-visible-stations={visibleLabels?.join(', ')} style={CONTAINER_STYLE} />
+    <div
+      ref={containerRef}
+      aria-hidden
+      data-is-drawing={!visibleLabels}
+      data-visible-stations={visibleLabels?.join(', ')}
+      style={CONTAINER_STYLE}
+    />
   )
 }

@@ -4,7 +4,10 @@ import { ActionBar, Button } from '../../ui/index.js'
 
 /** Returns text such as "¥300 a month". `period` is an ISO 8601 duration with one unit, such as `P1M`. */
 function formatPrice({ displayPrice, period }, t) {
-  return t(`subscription.price.${period.slice(-1)}`, { price: displayPrice, count: Number(period.slice(1, -1)) })
+  const unit = period.slice(-1)
+  const unitCount = Number(period.slice(1, -1))
+  // Not an i18next plural: Japanese has no singular form, but says 月額 for exactly one month.
+  return t(`subscription.price.${unitCount === 1 ? 'single' : 'multiple'}.${unit}`, { price: displayPrice, unitCount })
 }
 
 /** The screen's footer: Manage for a subscriber, and otherwise Subscribe with the store's price, and Restore. */

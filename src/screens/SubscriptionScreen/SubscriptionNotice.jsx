@@ -21,7 +21,7 @@ const STYLE_BY_PLAN_STATUS = {
 }
 
 /** Shows the `outcome` of a store request that needs an explanation, or else the state of the plan. */
-export function SubscriptionNotice({ outcome }) {
+export function SubscriptionNotice({ outcome, onManage }) {
   const { t } = useTranslation()
   const { status, summary } = usePlan()
   if (outcome in STYLE_BY_OUTCOME) {
@@ -34,5 +34,14 @@ export function SubscriptionNotice({ outcome }) {
     )
   }
   if (status === 'free') return null
-  return <Notice {...STYLE_BY_PLAN_STATUS[status]} title={summary} message={t(`subscription.plan.${status}.message`)} />
+  // A subscription that lapsed after a failed payment resumes once the payment method is corrected in the store.
+  const action = status === 'lapsed' ? { label: t('subscription.manage'), onPress: onManage } : null
+  return (
+    <Notice
+      {...STYLE_BY_PLAN_STATUS[status]}
+      title={summary}
+      action={action}
+      message={t(`subscription.plan.${status}.message`)}
+    />
+  )
 }

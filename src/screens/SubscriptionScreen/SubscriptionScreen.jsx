@@ -58,7 +58,7 @@ export function SubscriptionScreen({ navigation }) {
       }
     >
       <ScrollContent ref={scrollViewRef}>
-        <SubscriptionNotice outcome={outcome ?? getOfferOutcome(offerQuery)} />
+        <SubscriptionNotice outcome={outcome ?? getOfferOutcome(offerQuery)} onManage={() => runAction('manage')} />
         <View style={styles.heading}>
           <IconHeading
             icon="image-filter-hdr"

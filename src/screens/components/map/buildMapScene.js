@@ -15,10 +15,13 @@ function createFeature(type, coordinates, properties = {}) {
   return { type: 'Feature', geometry: { type, coordinates }, properties }
 }
 
-/** A label lies on the outer side of its station and extends towards the middle, so that no edge cuts it off. */
-function createStationFeature({ lat, lon }, { isNorthern, isWestern, ...properties }) {
-  const anchor = `${isNorthern ? 'bottom' : 'top'}-${isWestern ? 'left' : 'right'}`
-  return createFeature('Point', [wrapLongitude(lon), lat], { ...properties, anchor })
+/**
+ * Returns the station at the start of `path`. Its label is on the side that the line does not leave from, and extends
+ * towards the middle of the map, so that no edge cuts it off.
+ */
+function createStationFeature([station, nextPoint], { isWestern, ...properties }) {
+  const anchor = `${nextPoint.lat > station.lat ? 'top' : 'bottom'}-${isWestern ? 'left' : 'right'}`
+  return createFeature('Point', [wrapLongitude(station.lon), station.lat], { ...properties, anchor })
 }
 
 /**
@@ -27,18 +30,11 @@ function createStationFeature({ lat, lon }, { isNorthern, isWestern, ...properti
  */
 export function buildMapScene(qso, { width, colors, myLabel }) {
   const path = calculateGreatCirclePath(getMyLocation(qso), getTheirLocation(qso))
-  const myPosition = path[0]
-  const theirPosition = path[path.length - 1]
-  const isNorthern = myPosition.lat > theirPosition.lat
-  const isWestern = myPosition.lon < theirPosition.lon
+  const reversePath = [...path].reverse()
+  const isEastward = path[0].lon < reversePath[0].lon
   const features = [
-    createStationFeature(myPosition, { label: myLabel, color: colors.primary, isNorthern, isWestern }),
-    createStationFeature(theirPosition, {
-      label: qso.callsign,
-      color: colors.tertiary,
-      isNorthern: !isNorthern,
-      isWestern: !isWestern
-    })
+    createStationFeature(path, { label: myLabel, color: colors.primary, isWestern: isEastward }),
+    createStationFeature(reversePath, { label: qso.callsign, color: colors.tertiary, isWestern: !isEastward })
   ]
   return {
     ...fitViewport(path, { width, minHeight: MIN_MAP_HEIGHT, padding: MAP_PADDING }),
