@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
+  'color',
   'immer',
   'react-redux',
   'standard-navigation',
