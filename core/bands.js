@@ -58,8 +58,21 @@ const BAND_EDGES = BANDS.map(({ name, lowerMhz, upperMhz }) => ({
   name,
   lower: new Decimal(lowerMhz),
   upper: new Decimal(upperMhz),
+  lowerFloat: Number(lowerMhz),
   upperFloat: Number(upperMhz)
 }))
+
+/** Returns the lowest row of `BAND_EDGES` that does not end below `frequencyFloat`, or else the last row. */
+function findCandidateEdges(frequencyFloat) {
+  let lowIndex = 0
+  let highIndex = BAND_EDGES.length - 1
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1
+    if (frequencyFloat > BAND_EDGES[middleIndex].upperFloat) lowIndex = middleIndex + 1
+    else highIndex = middleIndex
+  }
+  return BAND_EDGES[lowIndex]
+}
 
 /** Keeps the digits as typed. A Japanese keyboard types the decimal point as `。`. */
 export function normalizeFrequency(text) {
@@ -77,11 +90,14 @@ export function validateFrequency(frequencyMhz) {
 /** Returns the ADIF band name for the decimal string `frequencyMhz`, or null if it lies in no band. */
 export function getBand(frequencyMhz) {
   if (!DECIMAL_PATTERN.test(frequencyMhz ?? '')) return null
-  // Rounding to a float preserves order, so floats select the only candidate and decimals decide.
+  // Rounding to a float preserves order, so decimals are needed only at a band's edges.
   const frequencyFloat = Number(frequencyMhz)
-  const candidate = BAND_EDGES.find((band) => frequencyFloat <= band.upperFloat)
+  const candidate = findCandidateEdges(frequencyFloat)
+  if (frequencyFloat > candidate.lowerFloat && frequencyFloat < candidate.upperFloat) return candidate.name
+  const isAtEdge = frequencyFloat === candidate.lowerFloat || frequencyFloat === candidate.upperFloat
+  if (!isAtEdge && !BAND_NAMES_BY_NOMINAL_MHZ.has(String(frequencyFloat))) return null
   const frequency = new Decimal(frequencyMhz)
-  if (candidate && frequency.gte(candidate.lower) && frequency.lte(candidate.upper)) return candidate.name
+  if (frequency.gte(candidate.lower) && frequency.lte(candidate.upper)) return candidate.name
   return BAND_NAMES_BY_NOMINAL_MHZ.get(frequency.toString()) ?? null
 }
 

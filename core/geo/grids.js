@@ -1,3 +1,4 @@
+import { memoizeByText } from '../memoize.js'
 import { normalizeText } from '../text.js'
 import { roundCoordinate } from './coordinates.js'
 
@@ -16,7 +17,7 @@ export function isValidGrid(grid) {
 }
 
 /** Returns the centre `{ lat, lon }` of the locator in `text`, or null if `text` is no locator. */
-export function getGridCenter(text) {
+export const getGridCenter = memoizeByText((text) => {
   const grid = normalizeGrid(text)
   if (!isValidGrid(grid)) return null
 
@@ -30,7 +31,7 @@ export function getGridCenter(text) {
     lat += alphabet.indexOf(grid[index + 1]) * cellHeight
   }
   return { lat: roundCoordinate(lat + cellHeight / 2), lon: roundCoordinate(lon + cellHeight) }
-}
+})
 
 /** Returns the 6-character locator that contains the position. */
 export function calculateGrid({ lat, lon }) {

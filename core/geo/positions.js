@@ -1,7 +1,9 @@
+import { memoizeByText } from '../memoize.js'
 import { findAreaCenter, findMunicipality } from '../municipalities/index.js'
-import { normalizeText } from '../text.js'
 import { parseCoordinates } from './coordinates.js'
 import { getGridCenter } from './grids.js'
+
+const findQthCoordinates = memoizeByText(parseCoordinates)
 
 function findQthCenter(qth) {
   return getGridCenter(qth) ?? findMunicipality(qth)
@@ -12,13 +14,12 @@ function findQthCenter(qth) {
  * `qth` may hold coordinates, a grid locator or a Japanese address.
  */
 export function resolvePosition({ qth, grid, areaCode }) {
-  const qthText = normalizeText(qth ?? '')
   const gridCenter = grid ? getGridCenter(grid) : null
   // A 6-character locator is smaller than most municipalities; a 4-character locator is larger than any.
   const position =
-    (qthText && parseCoordinates(qthText)) ||
+    (qth && findQthCoordinates(qth)) ||
     (grid?.length >= 6 && gridCenter) ||
-    (qthText && findQthCenter(qthText)) ||
+    (qth && findQthCenter(qth)) ||
     (areaCode && findAreaCenter(areaCode)) ||
     gridCenter
   return position && { lat: position.lat, lon: position.lon }

@@ -5,6 +5,7 @@ import { roundCoordinate } from '../geo/coordinates.js'
 import { calculateDistanceKm } from '../geo/distance.js'
 import { normalizeGrid } from '../geo/grids.js'
 import { isApproximatePosition, isGeocodedCenter, resolvePosition } from '../geo/positions.js'
+import { memoizeByText } from '../memoize.js'
 import { normalizeReport } from '../modes.js'
 import { normalizeAreaCode } from '../municipalities/index.js'
 import { resolveQslFields } from './qslStates.js'
@@ -19,6 +20,17 @@ function cleanText(text, normalizeValue = trimText) {
   if (!text) return null
   return normalizeValue(text.includes('\0') ? text.replaceAll('\0', '') : text) || null
 }
+
+/** Returns `cleanText` for a short code, of which a log has few distinct values. */
+function createCodeCleaner(normalizeValue) {
+  const cleanCode = memoizeByText((text) => cleanText(text, normalizeValue))
+  return (text) => (text ? cleanCode(text) : null)
+}
+
+const cleanAreaCode = createCodeCleaner(normalizeAreaCode)
+const cleanGrid = createCodeCleaner(normalizeGrid)
+const cleanMyCallsign = createCodeCleaner(normalizeCallsign)
+const cleanReport = createCodeCleaner(normalizeReport)
 
 function getPosition(location) {
   if (location.lat == null || location.lon == null) return resolvePosition(location)
@@ -36,8 +48,8 @@ export function buildQso(input) {
   const { qslRoute, qslSent, qslSentDate, qslRcvd, qslRcvdDate } = resolveQslFields(input)
 
   const theirQth = cleanText(input.theirQth)
-  const theirAreaCode = cleanText(input.theirAreaCode, normalizeAreaCode)
-  const theirGrid = cleanText(input.theirGrid, normalizeGrid)
+  const theirAreaCode = cleanAreaCode(input.theirAreaCode)
+  const theirGrid = cleanGrid(input.theirGrid)
   const theirPosition = getPosition({
     qth: theirQth,
     areaCode: theirAreaCode,
@@ -47,8 +59,8 @@ export function buildQso(input) {
   })
 
   const myQth = cleanText(input.myQth)
-  const myAreaCode = cleanText(input.myAreaCode, normalizeAreaCode)
-  const myGrid = cleanText(input.myGrid, normalizeGrid)
+  const myAreaCode = cleanAreaCode(input.myAreaCode)
+  const myGrid = cleanGrid(input.myGrid)
   const myPosition = getPosition({ qth: myQth, areaCode: myAreaCode, grid: myGrid, lat: input.myLat, lon: input.myLon })
 
   return {
@@ -58,8 +70,8 @@ export function buildQso(input) {
     band: getBand(frequencyMhz) ?? input.band ?? null,
     mode: input.mode ?? 'other',
     submode: cleanText(input.submode),
-    rstSent: cleanText(input.rstSent, normalizeReport),
-    rstRcvd: cleanText(input.rstRcvd, normalizeReport),
+    rstSent: cleanReport(input.rstSent),
+    rstRcvd: cleanReport(input.rstRcvd),
     name: cleanText(input.name),
     theirQth,
     theirAreaCode,
@@ -67,7 +79,7 @@ export function buildQso(input) {
     theirLat: theirPosition?.lat ?? null,
     theirLon: theirPosition?.lon ?? null,
     country: input.country ?? resolveCountry(callsign)?.name ?? null,
-    myCallsign: cleanText(input.myCallsign, normalizeCallsign),
+    myCallsign: cleanMyCallsign(input.myCallsign),
     myQth,
     myAreaCode,
     myGrid,
