@@ -93,15 +93,23 @@ function detectCsvLayout(text, chosenFormat) {
   return null
 }
 
+/** Tests whether the first ADIF tag, at `tagIndex`, may be part of a cell in a CSV file. */
+function mayBeInsideCell(text, tagIndex) {
+  const precedingText = text.slice(0, tagIndex)
+  // The prose lines of an ADIF header have commas too.
+  const start = /<eoh>/i.test(text.slice(tagIndex)) ? precedingText.lastIndexOf('\n') + 1 : 0
+  return precedingText.includes('"') || DELIMITERS.some((delimiter) => precedingText.includes(delimiter, start))
+}
+
 /**
  * Returns the `format` of the file that starts with `headText`, or null if it is no log or not in `chosenFormat`.
- * A CSV layout also has `delimiter`, `newline`, the `firstLine` of its data and, if generic, `headers`.
+ * A CSV layout also has `delimiter`, `newline`, the `firstLine` of its data and, except for HAMLOG, `headers`.
  */
 export function detectLayout(headText, chosenFormat) {
   const tagIndex = headText.search(ADIF_TAG_PATTERN)
   if (chosenFormat === 'adif') return tagIndex === -1 ? null : { format: 'adif' }
   if (chosenFormat || tagIndex === -1) return detectCsvLayout(headText, chosenFormat)
-  // The remarks in a CSV file may quote an ADIF tag.
-  const isCsvBeforeTag = detectCsvLayout(headText.slice(0, tagIndex))?.isCertain
-  return isCsvBeforeTag ? detectCsvLayout(headText) : { format: 'adif' }
+  const csvLayout = tagIndex > 0 && mayBeInsideCell(headText, tagIndex) ? detectCsvLayout(headText) : null
+  const isCsv = csvLayout?.isCertain || csvLayout?.format === 'hamlog-csv'
+  return isCsv ? csvLayout : { format: 'adif' }
 }

@@ -1,5 +1,7 @@
 import Encoding from 'encoding-japanese'
 
+import { MAX_RECORD_BYTES } from '../records.js'
+
 export const ENCODINGS = ['utf-8', 'cp932', 'utf-16', 'windows-1252']
 
 // UTF-8 comes first because UTF-8 text can also be valid CP932.
@@ -14,11 +16,14 @@ const SPACE_BYTE = 0x20
 const blockBytes = new Uint8Array(BLOCK_BYTE_COUNT)
 const blockWords = new Int32Array(blockBytes.buffer)
 
-/** Tests four bytes at a time, because a file in plain ASCII is scanned to its end. */
+/** Tests 16 bytes at a time, because a file in plain ASCII is scanned to its end. */
 function isAsciiBlock(block) {
   blockBytes.fill(0, block.length).set(block)
   let combinedBits = 0
-  for (let index = (block.length - 1) >> 2; index >= 0; index--) combinedBits |= blockWords[index]
+  const words = blockWords
+  for (let index = 0, wordCount = block.length / 4; index < wordCount; index += 4) {
+    combinedBits |= words[index] | words[index + 1] | words[index + 2] | words[index + 3]
+  }
   return (combinedBits & 0x80808080) === 0
 }
 
@@ -43,8 +48,8 @@ async function collectNonAsciiSample(bytes, finishStep) {
         if (sample.length >= SAMPLE_BYTE_COUNT) return sample
       }
     }
-    // Only binary data has a word of this length.
-    if (sample.length >= BYTES_PER_STEP) break
+    // No contact has a word of this length, so it is left out.
+    if (sample.length > SAMPLE_BYTE_COUNT + MAX_RECORD_BYTES) return sample.slice(0, sample.lastIndexOf(SPACE_BYTE) + 1)
   }
   return sample
 }

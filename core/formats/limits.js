@@ -4,6 +4,7 @@ import { LogRefusal, RowFailure } from './errors.js'
 
 export const MAX_IMPORT_ROWS = 20_000
 const MAX_FILE_MEGABYTES = 50
+export const MAX_IMPORT_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
 /** No longer source text fits in a record, even if every character is a doubled CSV quote. */
 export const MAX_SOURCE_LENGTH = 2 * MAX_RECORD_BYTES
@@ -15,7 +16,7 @@ const MAX_ROW_BYTES = MAX_RECORD_BYTES - 1024
 const SAFE_SOURCE_LENGTH = 1500
 
 export function checkFileSize(byteCount) {
-  if (byteCount <= MAX_FILE_MEGABYTES * 1024 * 1024) return
+  if (byteCount <= MAX_IMPORT_BYTES) return
   throw new LogRefusal(
     'fileTooLarge',
     `The file has ${byteCount} bytes; the limit is ${MAX_FILE_MEGABYTES} MB. Export by date range; overlaps are skipped.`,
@@ -36,10 +37,10 @@ export function checkSourceLength(sourceLength) {
   if (sourceLength > MAX_SOURCE_LENGTH) throw new RowFailure('recordTooLarge')
 }
 
-/** Fails a `row` that sync would reject for its size. `sourceLength` is its character count in the file. */
-export function checkRowSize(row, sourceLength) {
+/** Fails a row that sync would reject for its size. `sourceLength` is its character count in the file. */
+export function checkRowSize({ qso, radioName, antennaName }, sourceLength) {
   if (sourceLength <= SAFE_SOURCE_LENGTH) return
-  const json = JSON.stringify(row)
+  const json = JSON.stringify([qso, radioName, antennaName])
   // A UTF-16 code unit takes at most 3 bytes.
   if (json.length * 3 > MAX_ROW_BYTES && countBytes(json, 'utf-8') > MAX_ROW_BYTES) {
     throw new RowFailure('recordTooLarge')

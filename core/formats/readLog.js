@@ -44,7 +44,7 @@ function createLayoutRefusal(headText, options) {
 
 /** Fixed-width exports pad text with U+0000, which neither database can store, and DOS ends a file with U+001A. */
 function replacePadding(text) {
-  return text.replaceAll('\0', ' ').replaceAll('\x1a', ' ')
+  return text.includes('\0') || text.includes('\x1a') ? text.replaceAll('\0', ' ').replaceAll('\x1a', ' ') : text
 }
 
 /** Decodes `buffer` in steps and splits it into `records`, each with its `line` and `sourceLength`. */

@@ -53,7 +53,10 @@ const DEPENDENCIES = {
 
 /** Returns `{ [format]: values }`, or null if `values` is empty. */
 export function buildSourceFields(format, values) {
-  return Object.keys(values).length > 0 ? { [format]: values } : null
+  if (Object.keys(values).length === 0) return null
+  const sourceFields = {}
+  sourceFields[format] = values
+  return sourceFields
 }
 
 /** Returns `qso.sourceFields` without the values that describe a field in which `qso` differs from `previousQso`. */

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../memoize.js'
 import { findDigitalVoiceSubmode } from '../values/modes.js'
 
 // ADIF 3.1 files these names under a MODE. Any other name is written as the MODE itself.
@@ -11,15 +12,17 @@ const SUBMODE_PATTERNS = Object.entries({
   DYNAMIC: /^VARA /
 })
 
+const getOtherAdifMode = memoizeByText((submode) => {
+  const name = submode.toUpperCase()
+  const parentMode = SUBMODE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0]
+  return parentMode ? { MODE: parentMode, SUBMODE: name } : { MODE: name, SUBMODE: '' }
+})
+
 /** Returns the `{ MODE, SUBMODE }` of a Qso; either may be empty. */
 export function getAdifMode({ mode, submode }) {
   if (mode === 'FT4') return { MODE: 'MFSK', SUBMODE: 'FT4' }
   if (mode === 'DV') {
     return { MODE: 'DIGITALVOICE', SUBMODE: submode ? (findDigitalVoiceSubmode(submode) ?? submode) : '' }
   }
-  if (mode !== 'other') return { MODE: mode, SUBMODE: '' }
-
-  const name = submode?.toUpperCase() ?? ''
-  const parentMode = SUBMODE_PATTERNS.find((entry) => entry[1].test(name))?.[0]
-  return parentMode ? { MODE: parentMode, SUBMODE: name } : { MODE: name, SUBMODE: '' }
+  return mode === 'other' ? getOtherAdifMode(submode ?? '') : { MODE: mode, SUBMODE: '' }
 }

@@ -42,29 +42,25 @@ function formatDate(date) {
   return date?.replaceAll('-', '')
 }
 
-/** Tags whose field holds the imported text itself. Each function returns the exported value, or none. */
-const VERBATIM_TAG_FORMATTERS = {
-  CALL: (qso) => qso.callsign,
-  QSO_DATE: (qso) => formatDate(qso.datetimeUtc.slice(0, 10)),
-  TIME_ON: (qso) => qso.datetimeUtc.slice(11, 19).replaceAll(':', ''),
-  RST_SENT: (qso) => qso.rstSent,
-  RST_RCVD: (qso) => qso.rstRcvd,
-  GRIDSQUARE: (qso) => qso.theirGrid,
-  STATION_CALLSIGN: (qso) => qso.myCallsign,
-  MY_GRIDSQUARE: (qso) => qso.myGrid,
-  APP_YAMABIKO_AREA_CODE: (qso) => formatFullAreaCode(qso.theirAreaCode),
-  APP_YAMABIKO_MY_AREA_CODE: (qso) => formatFullAreaCode(qso.myAreaCode),
-  APP_YAMABIKO_WEATHER: (qso) => qso.weather,
-  MY_RIG: (qso, presetNames) => presetNames.get(qso.radioPresetId),
-  MY_ANTENNA: (qso, presetNames) => presetNames.get(qso.antennaPresetId),
-  MY_CITY: (qso) => qso.myQth,
-  NAME: (qso) => qso.name,
-  QTH: (qso) => qso.theirQth
-}
-
-/** Tags that are converted on import. A value that these functions do not reproduce is kept in `sourceFields`. */
-export const CONVERTED_TAG_FORMATTERS = new Map(
+/** Maps each tag that has a Qso field to a function that returns its exported value, or none. */
+export const TAG_FORMATTERS = new Map(
   Object.entries({
+    CALL: (qso) => qso.callsign,
+    QSO_DATE: (qso) => formatDate(qso.datetimeUtc.slice(0, 10)),
+    TIME_ON: (qso) => qso.datetimeUtc.slice(11, 19).replaceAll(':', ''),
+    RST_SENT: (qso) => qso.rstSent,
+    RST_RCVD: (qso) => qso.rstRcvd,
+    GRIDSQUARE: (qso) => qso.theirGrid,
+    STATION_CALLSIGN: (qso) => qso.myCallsign,
+    MY_GRIDSQUARE: (qso) => qso.myGrid,
+    APP_YAMABIKO_AREA_CODE: (qso) => formatFullAreaCode(qso.theirAreaCode),
+    APP_YAMABIKO_MY_AREA_CODE: (qso) => formatFullAreaCode(qso.myAreaCode),
+    APP_YAMABIKO_WEATHER: (qso) => qso.weather,
+    MY_RIG: (qso, presetNames) => presetNames.get(qso.radioPresetId),
+    MY_ANTENNA: (qso, presetNames) => presetNames.get(qso.antennaPresetId),
+    MY_CITY: (qso) => qso.myQth,
+    NAME: (qso) => qso.name,
+    QTH: (qso) => qso.theirQth,
     FREQ: formatFrequency,
     BAND: (qso) => qso.band,
     MODE: (qso) => getAdifMode(qso).MODE,
@@ -90,7 +86,9 @@ export const CONVERTED_TAG_FORMATTERS = new Map(
   })
 )
 
-export const TAG_FORMATTERS = new Map([...Object.entries(VERBATIM_TAG_FORMATTERS), ...CONVERTED_TAG_FORMATTERS])
-
 /** The tags that have a Qso field. */
-export const MAPPED_TAGS = new Set(TAG_FORMATTERS.keys())
+export const MAPPED_TAGS = [...TAG_FORMATTERS.keys()]
+
+/** Tags that are always kept in `sourceFields`, but that also fill a field whose own tag is absent. */
+export const FALLBACK_TAGS =
+  'QSO_DATE_OFF TIME_OFF OPERATOR DXCC MY_DXCC NAME_INTL QTH_INTL MY_CITY_INTL COMMENT_INTL NOTES_INTL'.split(' ')

@@ -1,5 +1,5 @@
 import { MAX_SOURCE_LENGTH } from '../limits.js'
-import { MAPPED_TAGS, PROGRAM_ID } from './adifTags.js'
+import { FALLBACK_TAGS, MAPPED_TAGS, PROGRAM_ID } from './adifTags.js'
 import { findValueEnd, LOOKAHEAD_LENGTH } from './findValueEnd.js'
 
 const SPECIFIER_PATTERN = /^([^:<,{}]+)(?::\s*(\d+)\s*(?::[^:<]*)?)?$/
@@ -7,17 +7,26 @@ const MAX_CACHED_SPECIFIER_COUNT = 5000
 
 // A space or a line break; after any longer gap the declared length needs a closer look.
 const MAX_SEPARATOR_LENGTH = 2
+const SPACE_CODE = 0x20
+
+// Every record starts as a copy of this, because an interpreter reads objects of one shape much faster.
+const EMPTY_TAGS = Object.fromEntries([...MAPPED_TAGS, ...FALLBACK_TAGS].map((name) => [name, undefined]))
 
 // A log repeats a few hundred specifiers such as `CALL:6`, so each is parsed once.
 const specifierCache = new Map()
 
-/** Returns `{ name, length, isMapped }` for the text between `<` and `>`, or null. `length` is -1 if absent. */
+/** Returns `{ name, length, isRead, isKept }` for the text between `<` and `>`, or null. `length` is -1 if absent. */
 function parseSpecifier(text) {
   const match = text.length <= LOOKAHEAD_LENGTH ? SPECIFIER_PATTERN.exec(text) : null
   if (!match) return null
   const name = match[1].trim().toUpperCase()
   const hasValue = match[2] !== undefined && name !== 'EOR' && name !== 'EOH'
-  const specifier = { name, length: hasValue ? Number(match[2]) : -1, isMapped: MAPPED_TAGS.has(name) }
+  const specifier = {
+    name,
+    length: hasValue ? Number(match[2]) : -1,
+    isRead: name in EMPTY_TAGS,
+    isKept: !MAPPED_TAGS.includes(name)
+  }
   if (specifierCache.size >= MAX_CACHED_SPECIFIER_COUNT) specifierCache.clear()
   specifierCache.set(text, specifier)
   return specifier
@@ -25,7 +34,7 @@ function parseSpecifier(text) {
 
 /**
  * Splits ADIF text, written in pieces of any size, into `records` of `{ line, tags, otherTags, sourceLength }`.
- * `tags` holds the non-blank values of `MAPPED_TAGS` and `otherTags` all others, by upper-case name.
+ * `tags` holds the non-blank values that fields are read from, and `otherTags` those that have no field, by upper-case name.
  */
 export function createAdifTokenizer(encoding) {
   const records = []
@@ -48,7 +57,7 @@ export function createAdifTokenizer(encoding) {
   function startRecord(text, index) {
     countLinesBefore(text, index)
     recordOffset = pendingOffset + index
-    return { line, tags: {}, otherTags: {}, sourceLength: 0 }
+    return { line, tags: { ...EMPTY_TAGS }, otherTags: {}, sourceLength: 0 }
   }
 
   function addRecord(record, endIndex) {
@@ -83,12 +92,18 @@ export function createAdifTokenizer(encoding) {
         let valueEnd = valueStart + length
         if (valueEnd > endLimit) break
         record ??= startRecord(text, tagStart)
-        if (nextTagStart < valueEnd || nextTagStart > valueEnd + MAX_SEPARATOR_LENGTH) {
-          if (!isOwnExport) valueEnd = findValueEnd(text, valueStart, length, encoding)
+        const gapLength = nextTagStart - valueEnd
+        if (
+          gapLength < 0 ||
+          gapLength > MAX_SEPARATOR_LENGTH ||
+          (gapLength > 0 && text.charCodeAt(valueEnd) > SPACE_CODE)
+        ) {
+          valueEnd = findValueEnd(text, valueStart, length, isOwnExport ? null : encoding)
           nextTagStart = text.indexOf('<', valueEnd)
         }
         const value = text.slice(valueStart, valueEnd).trim()
-        if (value !== '') (specifier.isMapped ? record.tags : record.otherTags)[name] = value
+        if (value !== '' && specifier.isRead) record.tags[name] = value
+        if (value !== '' && specifier.isKept) record.otherTags[name] = value
       } else if (name === 'EOR') {
         if (record) addRecord(record, tagStart)
         record = null
@@ -103,7 +118,8 @@ export function createAdifTokenizer(encoding) {
   }
 
   function consumeText(addedText, isLastText) {
-    const text = pendingText + addedText
+    // `join` gives a flat string, which is faster to search than the result of `+`.
+    const text = [pendingText, addedText].join('')
     newline ??= text.includes('\r') && !text.includes('\n') ? '\r' : '\n'
     newlineIndex = text.indexOf(newline)
     const unreadIndex = readTags(text, isLastText ? text.length + MAX_SOURCE_LENGTH : text.length - LOOKAHEAD_LENGTH)

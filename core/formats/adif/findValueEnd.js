@@ -11,39 +11,26 @@ function isFollowedByTag(text, index) {
   return NEXT_TAG_PATTERN.test(text.slice(index, index + LOOKAHEAD_LENGTH))
 }
 
-function measureBytes(text, length, encoding) {
-  return truncateToBytes(text, length, encoding).length
-}
-
-function measureCodePoints(text, length) {
-  return Array.from(text).slice(0, length).join('').length
-}
-
-// What a declared length may count, in the order tried. Each returns the value's length in UTF-16 code units.
-const LENGTH_RULES = [
-  (text, length, encoding) =>
-    encoding === 'utf-8' || encoding === 'cp932' ? measureBytes(text, length, encoding) : length,
-  (text, length) => length,
-  measureCodePoints
-]
-
 /**
  * Returns the end index of the value that starts at `start` and declares `length`. Programs count non-ASCII text in
- * bytes, in UTF-16 code units or in code points; the count that ends just before the next tag is the right one.
+ * bytes or in characters; the count that ends just before the next tag is the right one.
+ * `encoding` is the file's, or null if its lengths are known to count characters.
  */
 export function findValueEnd(text, start, length, encoding) {
-  const declaredValue = text.slice(start, start + length)
-  const isAscii = !NON_ASCII_PATTERN.test(declaredValue)
-  if (isAscii && !declaredValue.includes('<')) return start + length
-
   const remainingText = text.slice(start, start + length + LOOKAHEAD_LENGTH)
-  for (const measureValue of LENGTH_RULES) {
-    const valueLength = measureValue(remainingText, length, encoding)
-    if (isFollowedByTag(remainingText, valueLength)) return start + valueLength
-  }
+  const declaredValue = remainingText.slice(0, length)
+  if (!declaredValue.includes('<') && !NON_ASCII_PATTERN.test(declaredValue)) return start + length
 
-  // The length is wrong, as after a change of encoding or line endings. It must not swallow the next field.
+  // Measuring stops soon after the next tag, or a file full of wrong lengths would take quadratic time.
   const tagIndex = remainingText.search(TAG_PATTERN)
-  const endsAtTag = tagIndex !== -1 && (tagIndex < length || !isAscii)
-  return start + (endsAtTag ? tagIndex : length)
+  const measuredText = tagIndex === -1 ? declaredValue : declaredValue.slice(0, tagIndex + LOOKAHEAD_LENGTH)
+  if (encoding === 'utf-8' || encoding === 'cp932') {
+    const valueLength = truncateToBytes(measuredText, length, encoding).length
+    if (valueLength < measuredText.length && isFollowedByTag(remainingText, valueLength)) return start + valueLength
+  }
+  const isInsideText = length <= remainingText.length
+  if (tagIndex === -1 || (isInsideText && isFollowedByTag(remainingText, length))) return start + length
+
+  // The length counts code points, or is wrong after a change of encoding or line endings.
+  return start + (tagIndex < length || NON_ASCII_PATTERN.test(measuredText) ? tagIndex : length)
 }

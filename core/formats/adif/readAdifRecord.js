@@ -1,6 +1,7 @@
 import { normalizeCallsign } from '../../callsigns.js'
 import { findCountry } from '../../countries/countryTable.js'
 import { JAPAN_DXCC, resolveCountry } from '../../countries/resolveCountry.js'
+import { memoizeByText } from '../../memoize.js'
 import { buildQso } from '../../qsos/buildQso.js'
 import { buildSourceFields } from '../sourceFields.js'
 import { readAreaCode } from '../values/areaCodes.js'
@@ -12,8 +13,10 @@ import { parseMode } from '../values/modes.js'
 import { parseAltitudeM, parsePowerW } from '../values/numbers.js'
 import { parseKnownPosition } from '../values/positions.js'
 import { readTimestamp } from '../values/timestamps.js'
-import { CONVERTED_TAG_FORMATTERS, COUNTY_PATTERN } from './adifTags.js'
+import { addInexactTags } from './addInexactTags.js'
+import { COUNTY_PATTERN } from './adifTags.js'
 
+const STANDARD_TIME_PATTERN = /^(?:[01]\d|2[0-3])[0-5]\d(?:[0-5]\d)?$/
 const TIMESTAMP_OPTIONS = { timeZone: 'UTC' }
 
 // FREQ is in MHz, but some programs write kHz or Hz.
@@ -24,8 +27,21 @@ const QSL_ROUTES_BY_VALUE = new Map(Object.entries({ B: 'bureau', M: 'bureau', D
 // Any other value means yes: HAMLOG writes its own marks, such as `*`.
 const UNSENT_STATES_BY_VALUE = new Map(Object.entries({ N: 'no', I: 'no', Q: 'queued', R: 'queued' }))
 
+function readDateTag(text) {
+  return text && parseDate(text)?.date
+}
+
+/** The standard forms are converted directly; `readTimestamp` reads or refuses all others. */
+function readAdifTimestamp(dateText, timeText) {
+  const date = readDateTag(dateText)
+  if (!date || !STANDARD_TIME_PATTERN.test(timeText)) return readTimestamp(dateText, timeText, TIMESTAMP_OPTIONS)
+  return `${date}T${timeText.slice(0, 2)}:${timeText.slice(2, 4)}:${timeText.slice(4) || '00'}.000Z`
+}
+
+const parseCardState = memoizeByText((text) => UNSENT_STATES_BY_VALUE.get(text[0].toUpperCase()) ?? 'sent')
+
 function readCardState(text) {
-  return text ? (UNSENT_STATES_BY_VALUE.get(text[0].toUpperCase()) ?? 'sent') : 'no'
+  return text ? parseCardState(text) : 'no'
 }
 
 /** A card that is waiting to be sent needs a route to stay in the queue. */
@@ -50,27 +66,8 @@ function joinRemarks(comment, notes) {
   return replaceLineBreaks(hasOwnComment ? `${comment}\n${notes}` : notes, '\n')
 }
 
-/** Adds to `sourceTags` each value of `tags` that an export of `qso` would not reproduce. */
-function addInexactTags(sourceTags, tags, qso) {
-  for (const name in tags) {
-    const formatTag = CONVERTED_TAG_FORMATTERS.get(name)
-    if (formatTag === undefined) continue
-    const value = name === 'BAND' ? tags.BAND.toLowerCase() : tags[name]
-    if (formatTag(qso) !== value) sourceTags[name] = tags[name]
-  }
-  // These tags are only meaningful in pairs. An empty value stops the export from adding the missing half.
-  if (sourceTags.MODE || sourceTags.SUBMODE) {
-    sourceTags.MODE = tags.MODE ?? ''
-    sourceTags.SUBMODE = tags.SUBMODE ?? ''
-  }
-  if (sourceTags.COMMENT || sourceTags.NOTES) {
-    sourceTags.COMMENT = tags.COMMENT ?? ''
-    sourceTags.NOTES = tags.NOTES ?? ''
-  }
-}
-
-/** Converts a record of `createAdifTokenizer` to `{ qso, radioName, antennaName }`, or throws a `RowFailure`. */
-export function readAdifRecord({ tags, otherTags }) {
+/** Converts the `tags` of a record to the input of `buildQso`, or throws a `RowFailure`. */
+export function readAdifFields(tags) {
   const callsign = readCallsign(tags.CALL)
   const band = parseBand(tags.BAND)
   const { mode, submode } = parseMode(tags.MODE, tags.SUBMODE)
@@ -78,32 +75,28 @@ export function readAdifRecord({ tags, otherTags }) {
   const myPosition = parseKnownPosition(tags.MY_LAT, tags.MY_LON)
   const qslSent = readCardState(tags.QSL_SENT)
 
-  const qso = buildQso({
+  return {
     callsign,
-    datetimeUtc: readTimestamp(
-      tags.QSO_DATE ?? otherTags.QSO_DATE_OFF,
-      tags.TIME_ON ?? otherTags.TIME_OFF,
-      TIMESTAMP_OPTIONS
-    ),
+    datetimeUtc: readAdifTimestamp(tags.QSO_DATE ?? tags.QSO_DATE_OFF, tags.TIME_ON ?? tags.TIME_OFF),
     frequencyMhz: readFrequency(tags.FREQ, FREQUENCY_UNITS, band),
     band,
     mode,
     submode,
     rstSent: tags.RST_SENT,
     rstRcvd: tags.RST_RCVD,
-    name: tags.NAME ?? otherTags.NAME_INTL,
-    theirQth: tags.QTH ?? otherTags.QTH_INTL,
-    theirAreaCode: tags.APP_YAMABIKO_AREA_CODE ?? readSubdivision(tags.CNTY, tags.STATE, otherTags.DXCC, callsign),
+    name: tags.NAME ?? tags.NAME_INTL,
+    theirQth: tags.QTH ?? tags.QTH_INTL,
+    theirAreaCode: tags.APP_YAMABIKO_AREA_CODE ?? readSubdivision(tags.CNTY, tags.STATE, tags.DXCC, callsign),
     theirGrid: tags.GRIDSQUARE,
     theirLat: theirPosition?.lat,
     theirLon: theirPosition?.lon,
     // The logging program may know better than the prefix: JD1, or an entity that has since changed.
-    country: otherTags.DXCC && findCountry(Number(otherTags.DXCC))?.name,
-    myCallsign: tags.STATION_CALLSIGN ?? otherTags.OPERATOR,
-    myQth: tags.MY_CITY ?? otherTags.MY_CITY_INTL,
+    country: tags.DXCC && findCountry(Number(tags.DXCC))?.name,
+    myCallsign: tags.STATION_CALLSIGN ?? tags.OPERATOR,
+    myQth: tags.MY_CITY ?? tags.MY_CITY_INTL,
     myAreaCode:
       tags.APP_YAMABIKO_MY_AREA_CODE ??
-      readSubdivision(tags.MY_CNTY, tags.MY_STATE, otherTags.MY_DXCC, tags.STATION_CALLSIGN),
+      readSubdivision(tags.MY_CNTY, tags.MY_STATE, tags.MY_DXCC, tags.STATION_CALLSIGN),
     myGrid: tags.MY_GRIDSQUARE,
     myLat: myPosition?.lat,
     myLon: myPosition?.lon,
@@ -112,11 +105,16 @@ export function readAdifRecord({ tags, otherTags }) {
     powerW: parsePowerW(tags.TX_PWR),
     qslRoute: readQslRoute(tags.QSL_SENT_VIA, qslSent),
     qslSent,
-    qslSentDate: tags.QSLSDATE && parseDate(tags.QSLSDATE)?.date,
+    qslSentDate: readDateTag(tags.QSLSDATE),
     qslRcvd: readCardState(tags.QSL_RCVD) === 'sent',
-    qslRcvdDate: tags.QSLRDATE && parseDate(tags.QSLRDATE)?.date,
-    remarks: joinRemarks(tags.COMMENT ?? otherTags.COMMENT_INTL, tags.NOTES ?? otherTags.NOTES_INTL)
-  })
+    qslRcvdDate: readDateTag(tags.QSLRDATE),
+    remarks: joinRemarks(tags.COMMENT ?? tags.COMMENT_INTL, tags.NOTES ?? tags.NOTES_INTL)
+  }
+}
+
+/** Converts a record of `createAdifTokenizer` to `{ qso, radioName, antennaName }`, or throws a `RowFailure`. */
+export function readAdifRecord({ tags, otherTags }) {
+  const qso = buildQso(readAdifFields(tags))
   addInexactTags(otherTags, tags, qso)
   qso.sourceFields = buildSourceFields('adif', otherTags)
   return { qso, radioName: tags.MY_RIG, antennaName: tags.MY_ANTENNA }

@@ -83,8 +83,16 @@ export function createCsvTokenizer({ delimiter, newline, firstLine = 1, headers 
     pendingText += text.slice(start)
   }
 
+  /** A spreadsheet can save a million rows of bare separators below the table. */
+  function dropBlankLines() {
+    if (pendingText.includes('"') || CONTENT_PATTERN.test(pendingText)) return
+    line += countOccurrences(pendingText, newline)
+    pendingText = pendingText.slice(pendingText.lastIndexOf(newline) + 1)
+  }
+
   function writeText(text) {
     appendText(text)
+    dropBlankLines()
     parsePendingText(false)
     if (pendingText.length > MAX_SOURCE_LENGTH) flushOversizedRow()
   }

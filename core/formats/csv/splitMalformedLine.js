@@ -1,10 +1,11 @@
 /** Returns the index of the piece that closes the quoted cell opened at `startIndex`, or -1. */
 function findClosingIndex(pieces, startIndex) {
+  const opening = pieces[startIndex].slice(0, pieces[startIndex].indexOf('"') + 1)
   for (let index = startIndex; index < pieces.length; index++) {
     const piece = pieces[index].trim()
     if (index === startIndex) {
       if (piece.length > 1 && piece.endsWith('"')) return index
-    } else if (piece.length > 1 && piece.startsWith('"')) {
+    } else if (piece.length > 1 && pieces[index].startsWith(opening)) {
       return -1
     } else if (piece.endsWith('"')) {
       return index

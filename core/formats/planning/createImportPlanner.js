@@ -1,22 +1,9 @@
-import { addMilliseconds } from '../../dates.js'
-import { DUPLICATE_WINDOW_MS } from '../../qsos/duplicates.js'
 import { createDuplicateIndex } from './createDuplicateIndex.js'
 
-function getTimeRange(rows) {
-  if (rows.length === 0) return null
-  let earliest = rows[0].qso.datetimeUtc
-  let latest = earliest
-  for (const { qso } of rows) {
-    if (qso.datetimeUtc < earliest) earliest = qso.datetimeUtc
-    else if (qso.datetimeUtc > latest) latest = qso.datetimeUtc
-  }
-  return { start: addMilliseconds(earliest, -DUPLICATE_WINDOW_MS), end: addMilliseconds(latest, DUPLICATE_WINDOW_MS) }
-}
-
 /**
- * Decides which of the `rows` of `readLog` are new. First pass `addStoredQsos` the live contacts in the inclusive
- * `timeRange` and the records with `ids`, tombstones included. Then pass `classifyRows` the rows in file order.
- * Both take pages of any size.
+ * Decides which of the `rows` of `readLog` are new. Pass `classifyRows` the rows in file order, in pages of any size.
+ * Before each page, pass `addStoredQsos` the live contacts that its rows may duplicate and the records that have its
+ * rows' ids, tombstones included. Passing a record more than once is harmless.
  */
 export function createImportPlanner(rows) {
   const fileIds = new Set(rows.filter((row) => row.identity).map((row) => row.identity.id))
@@ -29,7 +16,7 @@ export function createImportPlanner(rows) {
   function addStoredQsos(qsos) {
     for (const qso of qsos) {
       const isInFile = fileIds.has(qso.id)
-      if (isInFile) recordsById.set(qso.id, qso)
+      if (isInFile && !recordsById.has(qso.id)) recordsById.set(qso.id, qso)
       if (!qso.deleted) (isInFile ? backupIndex : otherIndex).addQso(qso)
     }
   }
@@ -75,5 +62,5 @@ export function createImportPlanner(rows) {
     return { newRows, skippedRows }
   }
 
-  return { timeRange: getTimeRange(rows), ids: [...fileIds], addStoredQsos, classifyRows }
+  return { addStoredQsos, classifyRows }
 }

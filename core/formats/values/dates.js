@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '../../dates.js'
+import { memoizeByText } from '../../memoize.js'
 import { normalizeText } from '../../text.js'
 
 export const DATE_ORDERS = ['YMD', 'DMY', 'MDY']
@@ -72,11 +73,7 @@ function parseSerialNumber(text) {
   return { date, timeText: match[2] ? `0.${match[2].padEnd(3, '0')}` : '' }
 }
 
-/**
- * Reads the date at the start of `text`. Returns `{ date: 'YYYY-MM-DD', timeText }` with the rest of the text, or null.
- * `dateOrder` applies only to numeric dates that do not start with a four-digit year.
- */
-export function parseDate(text, dateOrder = 'YMD') {
+function matchDate(text, dateOrder) {
   if (text.length > MAX_DATE_TEXT_LENGTH) return null
   const dateText = normalizeText(text)
   for (const { pattern, buildMatchedDate } of DATE_SYNTAXES) {
@@ -87,6 +84,18 @@ export function parseDate(text, dateOrder = 'YMD') {
     return date && { date, timeText: remainingText && remainingText.replace(TIME_SEPARATOR_PATTERN, '') }
   }
   return parseSerialNumber(dateText)
+}
+
+const DATE_PARSERS = new Map(
+  DATE_ORDERS.map((dateOrder) => [dateOrder, memoizeByText((text) => matchDate(text, dateOrder))])
+)
+
+/**
+ * Reads the date at the start of `text`. Returns `{ date: 'YYYY-MM-DD', timeText }` with the rest of the text, or null.
+ * `dateOrder` applies only to numeric dates that do not start with a four-digit year.
+ */
+export function parseDate(text, dateOrder = 'YMD') {
+  return DATE_PARSERS.get(dateOrder)(text)
 }
 
 /** Returns `YYYY-MM-DD` if every order that can read `text` gives the same date, and otherwise null. */

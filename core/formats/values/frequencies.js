@@ -1,6 +1,7 @@
 import Decimal from 'decimal.js'
 
 import { BANDS, findBandByName, getBand } from '../../bands.js'
+import { memoizeByText } from '../../memoize.js'
 import { normalizeText } from '../../text.js'
 import { parseQuantity } from './numbers.js'
 
@@ -35,7 +36,11 @@ export function isNominalFrequency(frequencyMhz, bandName) {
 
 function convertToMhz(decimal, unit) {
   const exponent = MHZ_EXPONENTS_BY_UNIT.get(unit)
-  return exponent === 0 ? decimal : new Decimal(`${decimal}e${exponent}`).toFixed()
+  if (exponent === 0) return decimal
+  const scaledText = `${decimal}e${exponent}`
+  // A float prints up to 15 digits exactly as they were read, and is many times faster than a Decimal.
+  const floatText = String(Number(scaledText))
+  return decimal.length <= 15 && !floatText.includes('e') ? floatText : new Decimal(scaledText).toFixed()
 }
 
 /**
@@ -69,13 +74,16 @@ export function parseFrequency(text, units, band = null) {
 /** Returns the value of `frequencyMhz` for `text`: the frequency, null for zero, or text that is no number. */
 export function readFrequency(text, units, band) {
   if (!text) return null
+  if (band && units.includes('mhz') && getBand(text) === band) return text
   const frequencyMhz = parseFrequency(text, units, band) ?? text
   return Number(frequencyMhz) === 0 ? null : frequencyMhz
 }
 
+const findBandByText = memoizeByText((text) => findLabelledBand(text) ?? getBand(parseFrequency(text, ['mhz'])))
+
 /** Returns the ADIF band name for `40M`, `7MHz`, `430`, `10.1G` or a frequency in MHz, or null. */
 export function parseBand(text) {
-  return text ? (findLabelledBand(text) ?? getBand(parseFrequency(text, ['mhz']))) : null
+  return text ? findBandByText(text) : null
 }
 
 /** Returns `{ frequencyMhz, band }` for a cell that holds a frequency or a band label, which gives no frequency. */

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../memoize.js'
 import { normalizeText } from '../../text.js'
 
 // Includes emission designators and the three-letter forms of old HAMLOG versions.
@@ -44,10 +45,10 @@ export function findDigitalVoiceSubmode(text) {
   return DIGITAL_VOICE_SUBMODES.get(getModeKey(text)) ?? null
 }
 
-function parseModeName(text) {
-  const result = RESULTS_BY_ALIAS.get(text) ?? RESULTS_BY_ALIAS.get(getModeKey(text))
-  return result ?? { mode: findDigitalVoiceSubmode(text) ? 'DV' : 'other', submode: text }
-}
+const parseModeName = memoizeByText(
+  (text) =>
+    RESULTS_BY_ALIAS.get(getModeKey(text)) ?? { mode: findDigitalVoiceSubmode(text) ? 'DV' : 'other', submode: text }
+)
 
 /**
  * Returns the `{ mode, submode }` of a Qso. `submodeText` counts only behind DV or a mode outside our list, such as

@@ -1,5 +1,6 @@
 import Decimal from 'decimal.js'
 
+import { memoizeByText } from '../../memoize.js'
 import { normalizeText } from '../../text.js'
 
 const MAX_NUMBER_LENGTH = 40
@@ -38,7 +39,7 @@ export function parseQuantity(text) {
 
 /** Returns the number in `text`, or null. `exponentsByUnit` maps each accepted unit to its power of ten. */
 function parseNumber(text, exponentsByUnit) {
-  const quantity = text ? parseQuantity(text) : null
+  const quantity = parseQuantity(text)
   if (!quantity || !exponentsByUnit.has(quantity.unit)) return null
   const exponent = exponentsByUnit.get(quantity.unit)
   const magnitude = Number(exponent === 0 ? quantity.readings[0] : `${quantity.readings[0]}e${exponent}`)
@@ -54,12 +55,14 @@ export function removeThousandsPoints(text, frequencyText) {
   return text && /,\d+$/.test(frequencyText) ? text.replace(/^([1-9]\d{0,2})\.(\d{3})$/, '$1$2') : text
 }
 
+const parsePowerText = memoizeByText((text) => parseNumber(text, POWER_EXPONENTS))
+
 export function parsePowerW(text) {
-  return parseNumber(text, POWER_EXPONENTS)
+  return text ? parsePowerText(text) : null
 }
 
 export function parseAltitudeM(text) {
-  return parseNumber(text, ALTITUDE_EXPONENTS)
+  return text ? parseNumber(text, ALTITUDE_EXPONENTS) : null
 }
 
 /** Degrees have no thousands, so a comma is always the decimal separator. */

@@ -1,13 +1,14 @@
+import { memoizeByText } from '../../memoize.js'
 import { parseDecimalDegrees } from './numbers.js'
 
 const ADIF_LOCATION_PATTERN = /^([NSEW]) ?(\d{1,3}) ([0-5]?\d(?:[.,]\d+)?)$/i
 
-function parseDegrees(text) {
+const parseDegrees = memoizeByText((text) => {
   const match = ADIF_LOCATION_PATTERN.exec(text)
   if (!match) return parseDecimalDegrees(text)
   const degrees = Number(match[2]) + Number(match[3].replace(',', '.')) / 60
   return 'SWsw'.includes(match[1]) && degrees !== 0 ? -degrees : degrees
-}
+})
 
 /** Returns `{ lat, lon }` for decimal degrees or ADIF locations such as `N035 40.800`, or null. */
 export function parsePosition(latText, lonText) {
