@@ -7,7 +7,8 @@ import { Pill, Text, WrappingRow } from '../../ui/index.js'
 import { getModeLabel } from '../components/qsoLabels.js'
 import { useFormatters } from '../hooks/useFormatters.js'
 
-const TONE_BY_NOTE = { arrived: 'success', sentBefore: 'primary', mayNotForward: 'warning', queued: 'warning' }
+const NO_BREAK_SPACE = '\u00A0'
+const TONE_BY_NOTE = { arrived: 'success', sentBefore: 'neutral', mayNotForward: 'warning', queued: 'warning' }
 
 /** Returns the notes on `card`, except for what every card of `segment` has in common. */
 function getNotes(card, segment) {
@@ -26,6 +27,9 @@ export function CardSummary({ card, segment }) {
   const { getDate, formatShortDate, formatTime, formatBand, timeZone } = useFormatters()
   const notes = segment ? getNotes(card, segment) : []
   const addressee = segment === 'queued' ? (card.forwardingCallsign ?? card.manager) : null
+  const time = `${formatShortDate(getDate(card.datetimeUtc))} ${formatTime(card.datetimeUtc)} ${timeZone}`
+  const bandAndMode = [card.band && formatBand(card.band), getModeLabel(card, t)].filter(Boolean).join(' ')
+  const signal = joinSummary([bandAndMode, card.rstSent])
 
   return (
     <View style={styles.summary}>
@@ -43,11 +47,7 @@ export function CardSummary({ card, segment }) {
         ))}
       </WrappingRow>
       <Text variant="caption" color="secondaryText">
-        {joinSummary([
-          `${formatShortDate(getDate(card.datetimeUtc))} ${formatTime(card.datetimeUtc)} ${timeZone}`,
-          [card.band && formatBand(card.band), getModeLabel(card, t)].filter(Boolean).join(' '),
-          card.rstSent
-        ])}
+        {joinSummary([time, signal.replaceAll(' ', NO_BREAK_SPACE)])}
       </Text>
     </View>
   )

@@ -25,6 +25,7 @@ export const SwipeableCardRow = memo(function SwipeableCardRow({
   const styles = useStyles(createCardRowStyles)
   const { t } = useTranslation()
   const swipeableRef = useRef(null)
+  const hasDraggedRef = useRef(false)
   const actionByDirection = ACTIONS_BY_SEGMENT[segment].swipe
   const actions = Object.values(actionByDirection).filter((action) => !isSelecting && canApplyQslAction(card, action))
 
@@ -38,6 +39,19 @@ export const SwipeableCardRow = memo(function SwipeableCardRow({
     swipeableRef.current?.close()
   }
 
+  function handleTouchStart() {
+    hasDraggedRef.current = false
+  }
+
+  function handleDragStart() {
+    hasDraggedRef.current = true
+  }
+
+  // The row moves with the finger, so the touch that drags it never leaves it and could count as a press.
+  function handlePress(callback) {
+    if (!hasDraggedRef.current) callback(card)
+  }
+
   const renderAction = (action) => actions.includes(action) && <SwipeAction action={action} />
 
   return (
@@ -49,6 +63,7 @@ export const SwipeableCardRow = memo(function SwipeableCardRow({
       containerStyle={styles.container}
       renderLeftActions={() => renderAction(actionByDirection.right)}
       renderRightActions={() => renderAction(actionByDirection.left)}
+      onSwipeableOpenStartDrag={handleDragStart}
       onSwipeableWillOpen={handleSwipe}
     >
       <Touchable
@@ -57,8 +72,9 @@ export const SwipeableCardRow = memo(function SwipeableCardRow({
         accessibilityActions={actions.map((action) => ({ name: action, label: t(`qsl.actions.${action}`) }))}
         style={[styles.row, isSelected && styles.selectedRow]}
         onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName, [card.id])}
-        onPress={() => (isSelecting ? onToggle(card) : onOpen(card))}
-        onLongPress={() => onToggle(card)}
+        onStartShouldSetResponderCapture={handleTouchStart}
+        onPress={() => handlePress(isSelecting ? onToggle : onOpen)}
+        onLongPress={() => handlePress(onToggle)}
       >
         {isSelecting && <CheckboxIcon isChecked={isSelected} />}
         <CardSummary card={card} segment={segment} />

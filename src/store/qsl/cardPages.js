@@ -1,4 +1,4 @@
-import { getBureauSortKey, getQslManager, MAX_CALLSIGN_LENGTH, normalizeCallsign } from '@yamabiko/core'
+import { getBureauSortKey, getQslManager, normalizeCallsign } from '@yamabiko/core'
 
 export const CARD_PAGE_SIZE = 50
 
@@ -90,8 +90,10 @@ async function selectQueuedPage(executor, { groupKey, sortKey, datetimeUtc, id }
 function selectMarkedPage(executor, segment, cursor) {
   const { source, groupKey } = SQL_BY_SEGMENT[segment]
   return selectCardPage(executor, {
+    // SQLite does not seek an expression index by a row value, so the date is also compared alone.
     keySql: `
-      SELECT ${groupKey} AS groupKey, datetimeUtc, id FROM ${source} AND (${groupKey}, datetimeUtc, id) < (?, ?, ?)`,
+      SELECT ${groupKey} AS groupKey, datetimeUtc, id FROM ${source}
+        AND ${groupKey} <= ?1 AND (${groupKey}, datetimeUtc, id) < (?1, ?2, ?3)`,
     orderSql: 'groupKey DESC, datetimeUtc DESC, id DESC',
     parameters: [cursor.groupKey, cursor.datetimeUtc, cursor.id]
   })
@@ -119,18 +121,17 @@ export async function listCards(executor, segment, cursor) {
   return { ...page, cardCountByGroup: await countCardsByGroup(executor, segment, [...groupKeys]) }
 }
 
-/** Returns a page of the contacts whose callsign contains `searchText`, newest first. */
+/** Returns a page of the contacts whose callsign contains `searchText`, by callsign and then newest first. */
 export function searchCards(executor, searchText, cursor) {
-  const callsignPart = normalizeCallsign(searchText)
-  const { datetimeUtc, id } = cursor ?? HIGHEST_CURSOR
+  const { groupKey, datetimeUtc, id } = cursor ?? LOWEST_CURSOR
   return selectCardPage(executor, {
-    // The indexed `searchText` starts with the callsign, so the table is read only for likely matches.
     keySql: `
-      SELECT datetimeUtc, id FROM qsos INDEXED BY qsosByTime
-      WHERE deleted = 0 AND (datetimeUtc, id) < (?, ?)
-        AND instr(searchText, ?) BETWEEN 1 AND ${MAX_CALLSIGN_LENGTH} AND instr(callsign, ?) > 0`,
-    orderSql: 'datetimeUtc DESC, id DESC',
-    parameters: [datetimeUtc, id, callsignPart.toLowerCase(), callsignPart]
+      SELECT stations.callsign AS groupKey, datetimeUtc, id
+      FROM stations CROSS JOIN qsos INDEXED BY qsosByStation USING (baseCallsign, callsign)
+      WHERE stations.callsign >= ?2 AND instr(stations.callsign, ?1) > 0
+        AND deleted = 0 AND (stations.callsign > ?2 OR (datetimeUtc, id) < (?3, ?4))`,
+    orderSql: 'groupKey, datetimeUtc DESC, id DESC',
+    parameters: [normalizeCallsign(searchText), groupKey, datetimeUtc, id]
   })
 }
 

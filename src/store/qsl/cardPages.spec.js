@@ -147,9 +147,10 @@ describe('searchCards', () => {
     expect(await searchCallsigns('KEN')).toEqual([])
   })
 
-  test('pages through the matches, newest first', async () => {
-    const inputs = createCardInputs(CARD_PAGE_SIZE + 5)
-    await insertCards(database, inputs)
-    expect(await searchCallsigns('JA1')).toEqual(inputs.map((input) => input.callsign).reverse())
+  test('pages through the matches by callsign, then newest first', async () => {
+    const laterIds = await insertCards(database, createCardInputs(2, { callsign: 'JA1ZZZ' }))
+    const ids = await insertCards(database, createCardInputs(CARD_PAGE_SIZE + 5, { callsign: 'JA1ABC' }))
+    const rows = await readAllRows(searchCards, 'JA1')
+    expect(rows.map((row) => row.id)).toEqual([...ids.reverse(), ...laterIds.reverse()])
   })
 })
