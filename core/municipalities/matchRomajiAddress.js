@@ -49,7 +49,7 @@ function isPrefectureTerm({ key, kind }) {
 function parseTerms(segment) {
   const terms = []
   for (const word of segment.match(/[a-z]+/g) ?? []) {
-    const lastTerm = terms.at(-1)
+    const lastTerm = terms[terms.length - 1]
     const canExtend = lastTerm?.kind === null
     if (canExtend && KINDS_BY_SUFFIX.has(word)) lastTerm.kind = KINDS_BY_SUFFIX.get(word)
     else if (canExtend && isKnownKey(lastTerm.key + getRomajiKey(word))) lastTerm.key += getRomajiKey(word)

@@ -14,13 +14,14 @@ function getJapaneseKey(text) {
 function createSearchEntry(municipality) {
   const { areaCode, prefectureCode, parentName, name, address, kanaAddress, romajiAddress } = municipality
   const readings = kanaAddress.split(' ')
+  const ownReading = readings[readings.length - 1]
   const romajiKeys = romajiAddress.split(', ').map(getRomajiKey)
   const stems = [
     name.slice(0, -1),
-    readings.at(-1).replace(KANA_SUFFIX_PATTERN, ''),
+    ownReading.replace(KANA_SUFFIX_PATTERN, ''),
     getRomajiKey(romajiAddress.split('-')[0])
   ]
-  const ownNames = ` ${areaCode} ${getJapaneseKey(name)} ${readings.at(-1)} ${romajiKeys[0]} ${stems.join(' ')} `
+  const ownNames = ` ${areaCode} ${getJapaneseKey(name)} ${ownReading} ${romajiKeys[0]} ${stems.join(' ')} `
   const kanjiAddresses = getJapaneseKey(`${parentName} ${address} ${findArea(prefectureCode).name}${name}`)
   const allNames = `${ownNames}${kanjiAddresses} ${kanaAddress} ${readings.join('')} ${romajiKeys.join(' ')}`
   return { municipality, ownNames, allNames }
@@ -51,7 +52,7 @@ function searchByAddress(query) {
   return isCounty(locality) ? listMunicipalities().filter(({ areaCode }) => areaCode === locality.areaCode) : [locality]
 }
 
-/** Orders by: the own name is a word, starts with one, the county, city or prefecture starts with one, the rest. */
+/** Returns 0 for an exact name, 1 for a prefix of it, 2 for a prefix of its county, city or prefecture, else 3. */
 function getRank({ ownNames, allNames }, terms) {
   if (terms.some(({ prefix }) => ownNames.includes(`${prefix} `))) return 0
   if (terms.some(({ prefix }) => ownNames.includes(prefix))) return 1
