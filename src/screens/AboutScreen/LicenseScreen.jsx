@@ -9,7 +9,7 @@ export function LicenseScreen({ navigation, route }) {
   const { t } = useTranslation()
   const name = route.params?.name
   return (
-    <Screen title={name ?? t('about.openSource')} leadingAction="back">
+    <Screen title={t(name ? 'about.license' : 'about.openSource')} leadingAction="back">
       {name ? (
         <LicenseText name={name} />
       ) : (
@@ -23,7 +23,7 @@ function LicenseText({ name }) {
   const { paragraphIndexes } = LICENSES.find((license) => license.name === name)
   return (
     <ScrollContent>
-      <Card>
+      <Card title={name}>
         {paragraphIndexes.map((paragraphIndex, position) => (
           <Text key={position} variant="caption" selectable>
             {LICENSE_PARAGRAPHS[paragraphIndex]}
