@@ -100,6 +100,10 @@ export function listAwardGroups(award) {
   return getGroupsByAward()[award]
 }
 
+export function listAwardEntities(award) {
+  return listAwardGroups(award).flatMap(({ entities }) => entities)
+}
+
 /** Returns the entities of `award` that no longer exist. */
 export function listDeletedEntities(award) {
   return (getAreasByAward().get(award) ?? []).filter(({ isDeleted }) => isDeleted).map(createAreaEntity)

@@ -1,5 +1,5 @@
 import { getAreaCredits } from './areaCredits.js'
-import { AWARDS, listAwardGroups, listDeletedEntities } from './awardGroups.js'
+import { AWARDS, listAwardEntities, listDeletedEntities } from './awardGroups.js'
 
 export const ENTITY_STATUSES = ['confirmed', 'worked', 'needed']
 
@@ -28,8 +28,8 @@ function collectStatuses({ areaSummaries, callAreaSummaries, countrySummaries })
     else statusesByAward[award][entityKey] ??= 'worked'
   }
 
-  for (const { callArea, isConfirmed } of callAreaSummaries) recordStatus('ajd', callArea, isConfirmed)
-  for (const { country, isConfirmed } of countrySummaries) recordStatus('countries', country, isConfirmed)
+  for (const { entityKey, isConfirmed } of callAreaSummaries) recordStatus('ajd', entityKey, isConfirmed)
+  for (const { entityKey, isConfirmed } of countrySummaries) recordStatus('countries', entityKey, isConfirmed)
   for (const { areaCode, firstWorkedAt, lastWorkedAt, firstConfirmedAt, lastConfirmedAt } of areaSummaries) {
     for (const credit of getAreaCredits(areaCode)) {
       if (!appliesToAnyQso(credit, firstWorkedAt, lastWorkedAt)) continue
@@ -47,10 +47,9 @@ function collectStatuses({ areaSummaries, callAreaSummaries, countrySummaries })
 export function calculateAwardProgress(logSummary) {
   const progressByAward = {}
   for (const [award, statusesByKey] of Object.entries(collectStatuses(logSummary))) {
-    const currentEntities = listAwardGroups(award).flatMap(({ entities }) => entities)
     progressByAward[award] = {
       statusesByKey,
-      counts: countStatuses(currentEntities, statusesByKey),
+      counts: countStatuses(listAwardEntities(award), statusesByKey),
       deletedCounts: countStatuses(listDeletedEntities(award), statusesByKey)
     }
   }

@@ -1,38 +1,45 @@
 import { BANDS, findArea, resolveCountry } from '@yamabiko/core'
-import { calculateAwardProgress, getAreaCredits } from '@yamabiko/core/awards'
+import { calculateAwardProgress, getAreaCredits, listAwardEntities } from '@yamabiko/core/awards'
 
 import { selectQsoPage, selectRows } from '../qsos/qsoPages.js'
 
 const ENTITY_KINDS_BY_AWARD = { countries: 'country', jcc: 'city', jcg: 'county', waku: 'ward' }
+// The entity keys of these awards are the values of one column. The other awards derive from the area code.
+const KEY_COLUMNS_BY_AWARD = {
+  ajd: { indexName: 'qsosByCallArea', columnName: 'callArea' },
+  countries: { indexName: 'qsosByCountry', columnName: 'country' }
+}
 
 function createFilterConditions({ band, mode }) {
   return [band && ['band = ?', band], mode && ['mode = ?', mode]].filter(Boolean)
 }
 
+/** Returns `{ entityKey, isConfirmed }` for each worked entity. Unlike GROUP BY, EXISTS stops at the first match. */
+function summarizeEntities(executor, award, { band = null, mode = null }) {
+  const { indexName, columnName } = KEY_COLUMNS_BY_AWARD[award]
+  const contactsSql = `
+    SELECT 1 FROM qsos INDEXED BY ${indexName}
+    WHERE deleted = 0 AND ${columnName} = entity.value AND (?2 IS NULL OR band = ?2) AND (?3 IS NULL OR mode = ?3)`
+  return executor.query(
+    `SELECT entity.value AS entityKey, EXISTS (${contactsSql} AND qslRcvd) AS isConfirmed
+    FROM json_each(?1) AS entity WHERE EXISTS (${contactsSql})`,
+    [JSON.stringify(listAwardEntities(award).map(({ key }) => key)), band, mode]
+  )
+}
+
 /** Returns the result of `calculateAwardProgress` for the contacts that match `filter` (optional `band`, `mode`). */
 export async function getAwardProgress(executor, filter) {
-  const conditions = createFilterConditions(filter)
   const areaSummaries = await selectRows(executor, {
     columns: `
       theirAreaCode AS areaCode, min(datetimeUtc) AS firstWorkedAt, max(datetimeUtc) AS lastWorkedAt,
       min(datetimeUtc) FILTER (WHERE qslRcvd) AS firstConfirmedAt,
       max(datetimeUtc) FILTER (WHERE qslRcvd) AS lastConfirmedAt`,
     indexName: 'qsosByAreaCode',
-    conditions: [['theirAreaCode IS NOT NULL'], ...conditions],
+    conditions: [['theirAreaCode IS NOT NULL'], ...createFilterConditions(filter)],
     suffix: 'GROUP BY theirAreaCode'
   })
-  const callAreaSummaries = await selectRows(executor, {
-    columns: 'callArea, max(qslRcvd) AS isConfirmed',
-    indexName: 'qsosByCallArea',
-    conditions: [['callArea IS NOT NULL'], ...conditions],
-    suffix: 'GROUP BY callArea'
-  })
-  const countrySummaries = await selectRows(executor, {
-    columns: 'country, max(qslRcvd) AS isConfirmed',
-    indexName: 'qsosByCountry',
-    conditions: [['country IS NOT NULL'], ...conditions],
-    suffix: 'GROUP BY country'
-  })
+  const callAreaSummaries = await summarizeEntities(executor, 'ajd', filter)
+  const countrySummaries = await summarizeEntities(executor, 'countries', filter)
   return calculateAwardProgress({ areaSummaries, callAreaSummaries, countrySummaries })
 }
 
@@ -44,8 +51,10 @@ export async function listLoggedBands(executor) {
 
 /** Returns the `{ indexName, conditions }` that select the contacts which count for `entityKey` of `award`. */
 async function getEntitySelection(executor, { award, entityKey }) {
-  if (award === 'ajd') return { indexName: 'qsosByCallArea', conditions: [['callArea = ?', entityKey]] }
-  if (award === 'countries') return { indexName: 'qsosByCountry', conditions: [['country = ?', entityKey]] }
+  if (KEY_COLUMNS_BY_AWARD[award]) {
+    const { indexName, columnName } = KEY_COLUMNS_BY_AWARD[award]
+    return { indexName, conditions: [[`${columnName} = ?`, entityKey]] }
+  }
 
   // Every area code that counts for an entity starts with the entity's code, and `~` sorts after any town letter.
   const rows = await selectRows(executor, {
