@@ -2,6 +2,7 @@ import fc from 'fast-check'
 
 import { createQsoInput } from '../../test/createQsoInput.js'
 import { createWireQso } from '../../test/sync/syncFixtures.js'
+import { createRecordBuilder, readLog } from '../formats/index.js'
 import { buildQso } from '../qsos/buildQso.js'
 import { createBlacklistEntry, createRecord } from '../records.js'
 import { parseRecord } from './recordSchemas.js'
@@ -20,6 +21,18 @@ test('accepts a contact built from any imported text, and drops none of its fiel
   })
   fc.assert(property, { seed: 1 })
 })
+
+test.each(['59+', '20261341', 'N999 99.999', '1e999', '-'])(
+  'accepts an ADIF import with %s in each tag',
+  async (value) => {
+    const tagNames = 'FREQ BAND MODE RST_SENT TX_PWR LAT MY_LON MY_ALTITUDE MY_RIG QSLSDATE QSLRDATE SRX'.split(' ')
+    const tags = tagNames.map((tagName) => `<${tagName}:${value.length}>${value}`).join('')
+    const adif = `<CALL:6>JA1QRA<QSO_DATE:8>20260105<TIME_ON:4>0100<QSL_SENT:1>Y<QSL_RCVD:1>Y${tags}<EOR>`
+    const { rows } = await readLog(Buffer.from(adif))
+    const [qso] = createRecordBuilder().buildRecords(rows).qsos
+    expect(parseRecord('qsos', qso)).toEqual({ record: qso })
+  }
+)
 
 test.each([
   ['presets', createRecord({ kind: 'antenna', name: 'ダイポール', detail: null })],

@@ -26,8 +26,8 @@ export function StatusCard({ status, onSignIn }) {
   const { progress, error } = useSelector(selectSyncRun)
   const condition = useSyncCondition(status)
 
-  const isPushing = progress?.direction === 'push'
-  const progressLabel = progress && t(`sync.progress.${progress.direction}`, progress)
+  const isPushing = progress?.phase === 'push'
+  const progressLabel = progress && t(`sync.progress.${progress.phase}`, progress)
   // The stored count is refetched only occasionally during a large push.
   const pendingCount = isPushing ? progress.totalCount - progress.recordCount : status.pendingCount
   const lastSyncLabel = status.lastSyncedAt ? formatDateTime(status.lastSyncedAt) : t('sync.neverSynced')
@@ -43,8 +43,8 @@ export function StatusCard({ status, onSignIn }) {
       {progress && <Text variant="captionStrong">{progressLabel}</Text>}
       <ValueGrid
         items={[
-          { label: t('sync.lastSync'), value: lastSyncLabel },
-          { label: t('sync.waitingChanges'), value: formatNumber(pendingCount), isMono: true }
+          { label: t('sync.lastSync'), value: lastSyncLabel, isWide: true },
+          { label: t('sync.waitingChanges'), value: formatNumber(pendingCount), isWide: true }
         ]}
       />
       {condition === 'expired' ? (

@@ -4,23 +4,16 @@ import { StoreError } from '../errors.js'
 import { parseResponseBody } from './parseResponseBody.js'
 import { applyPulledRecords } from './serverRecords.js'
 import { SYNCED_LISTS } from './syncedLists.js'
-import { getSyncState, resetSyncProgress, updateSyncState } from './syncStateRepository.js'
+import { getSyncState, updateSyncState } from './syncStateRepository.js'
 
 // Each chunk awaits SQLite, which lets the JavaScript thread handle touches within a page.
 const APPLY_CHUNK_SIZE = 100
 
 async function fetchPage(run, cursor) {
-  try {
-    const body = await run.sendRequest({ path: '/sync/pull', query: { since: cursor } })
-    const page = parseResponseBody(pullResponseSchema, body)
-    if (page.hasMore && page.cursor === cursor) throw new StoreError('invalidResponse', 'The cursor did not advance')
-    return page
-  } catch (error) {
-    if (error.status !== 409 || cursor === '') throw error
-    // The server was restored from a backup and may have lost records that it had acknowledged.
-    await run.runTransaction(resetSyncProgress)
-    return fetchPage(run, '')
-  }
+  const body = await run.sendRequest({ path: '/sync/pull', query: { since: cursor } })
+  const page = parseResponseBody(pullResponseSchema, body)
+  if (page.hasMore && page.cursor === cursor) throw new StoreError('invalidResponse', 'The cursor did not advance')
+  return page
 }
 
 async function applyPage(run, transaction, page) {
@@ -35,8 +28,8 @@ async function applyPage(run, transaction, page) {
   await updateSyncState(transaction, { cursor: page.cursor })
 }
 
-/** Pulls and stores every page after the stored cursor. */
-export async function pullChanges(run) {
+/** Pulls and stores every page after the stored cursor, and reports its progress as `phase`. */
+export async function pullChanges(run, phase) {
   let { cursor } = await getSyncState(run.database)
   let recordCount = 0
   let page
@@ -45,6 +38,6 @@ export async function pullChanges(run) {
     await run.runTransaction((transaction) => applyPage(run, transaction, page))
     cursor = page.cursor
     for (const { listName } of SYNCED_LISTS) recordCount += page[listName].length
-    if (page.hasMore) run.reportProgress({ direction: 'pull', recordCount })
+    if (page.hasMore) run.reportProgress({ phase, recordCount })
   } while (page.hasMore)
 }

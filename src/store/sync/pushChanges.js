@@ -86,7 +86,7 @@ export async function pushChanges(run) {
       if (wasBatchFull && durationMs < FAST_REQUEST_MS) batchBytes = Math.min(batchBytes * 2, MAX_BATCH_BYTES)
       recordCount += records.length
       if (totalCount > MAX_BATCH_RECORD_COUNT) {
-        run.reportProgress({ direction: 'push', recordCount, totalCount: Math.max(totalCount, recordCount) })
+        run.reportProgress({ phase: 'push', recordCount, totalCount: Math.max(totalCount, recordCount) })
       }
     }
   }

@@ -10,14 +10,22 @@ import { getSyncState, resetSyncProgress, updateSyncState } from './syncStateRep
 import { readToken, removeToken } from './tokenStorage.js'
 
 async function exchangeRecords(run) {
-  if (await hasRecordsSkippedByOtherVersion(run.database, run.appVersion)) await run.runTransaction(resetSyncProgress)
   // The pull comes first so that the device holds a cursor before any record is acknowledged.
   // Only a cursor can reveal that the server was later restored from a backup.
-  let pushedCount
-  do {
-    await pullChanges(run)
-    pushedCount = await pushChanges(run)
-  } while (pushedCount > 0)
+  await pullChanges(run, 'pull')
+  while ((await pushChanges(run)) > 0) await pullChanges(run, 'recheck')
+}
+
+async function executeRun(run) {
+  if (await hasRecordsSkippedByOtherVersion(run.database, run.appVersion)) await run.runTransaction(resetSyncProgress)
+  try {
+    await exchangeRecords(run)
+  } catch (error) {
+    if (error.status !== 409) throw error
+    // The server was restored and may have lost records that it had acknowledged.
+    await run.runTransaction(resetSyncProgress)
+    await exchangeRecords(run)
+  }
 
   await run.runTransaction(async (transaction) => {
     await finishDuplicateSearch(transaction)
@@ -32,7 +40,7 @@ async function syncAccount(context) {
 
   const run = createSyncRun({ ...context, token })
   try {
-    await exchangeRecords(run)
+    await executeRun(run)
   } catch (error) {
     if (error.status === 401) await removeToken(context.credentialStorage, accountId)
     else if (error.code !== 'cancelled') throw error

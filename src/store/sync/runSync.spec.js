@@ -110,7 +110,7 @@ describe('a large sync', () => {
     await deviceA.writeQsos(createWireQsos(600))
     const getReports = collectValues(deviceA.store, (state) => selectSyncRun(state).progress)
     await syncDevices(deviceA)
-    expect(getReports()).toContainEqual({ direction: 'push', recordCount: 600, totalCount: 600 })
+    expect(getReports()).toContainEqual({ phase: 'push', recordCount: 600, totalCount: 600 })
   })
 
   test('refetches an open screen less often than it pulls a page', async () => {

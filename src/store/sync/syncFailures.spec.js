@@ -145,6 +145,13 @@ describe('a faulty page', () => {
     expect(await deviceA.listCallsigns()).toEqual(['JA1ABC'])
   })
 
+  test('a second 409 fails the run instead of looping', async () => {
+    const refuseCursor = respondWith(409, { error: { code: 'staleCursor', message: '' } })
+    deviceA.proxy.interceptNext('/sync/pull', refuseCursor)
+    deviceA.proxy.interceptNext('/sync/pull', refuseCursor)
+    expect((await deviceA.runSync()).code).toBe('staleCursor')
+  })
+
   test('hasMore without a new cursor fails the run instead of looping', async () => {
     await deviceA.runSync()
     alterNextPage((page) => Object.assign(page, { hasMore: true }))

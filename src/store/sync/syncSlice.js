@@ -17,7 +17,7 @@ export const syncSlice = createSlice({
     cancelRun(state) {
       Object.assign(state, { isCancelled: state.isRunning, progress: null, error: null, failureCount: 0 })
     },
-    /** `progress` is `{ direction: 'push' | 'pull', recordCount }`, with `totalCount` for a push. */
+    /** `progress` is `{ phase: 'pull' | 'push' | 'recheck', recordCount }`, with `totalCount` for a push. */
     reportProgress(state, { payload: progress }) {
       // A large transfer on an unreliable connection retries quickly for as long as it advances.
       Object.assign(state, { progress, error: null, failureCount: 0 })
