@@ -89,8 +89,9 @@ export async function startSimulation(server, setSystemTime) {
       device.proxy.interceptNext(path, dropResponse)
       return device.runSync()
     },
-    syncWithEditDuringPush(device, step) {
+    async syncWithEditDuringPush(device, step) {
       const editRecord = () => actions.editRecord(device, step)
+      await editRecord()
       device.proxy.interceptNext('/sync/push', runBeforeResponse(editRecord))
       return actions.syncDevice(device)
     },
