@@ -20,10 +20,11 @@ function loadScript(url) {
 /** world-atlas is spherical: a ring jumps from 180° to -180°, which a flat map would draw across the world. */
 function unwrapRing(ring) {
   let previousLon = ring[0][0]
-  return ring.map(([lon, lat]) => {
-    previousLon += wrapLongitude(lon - previousLon)
-    return [previousLon, lat]
-  })
+  const longitudes = ring.map(([lon]) => (previousLon += wrapLongitude(lon - previousLon)))
+  // Eurasia's ring starts at -180°, so it must be shifted back over its hole, the Caspian Sea.
+  const middleLon = (Math.min(...longitudes) + Math.max(...longitudes)) / 2
+  const offsetDegrees = wrapLongitude(middleLon) - middleLon
+  return ring.map(([, lat], index) => [longitudes[index] + offsetDegrees, lat])
 }
 
 async function loadResources() {
@@ -32,9 +33,7 @@ async function loadResources() {
     loadScript('/vendor/maplibre-gl/maplibre-gl.js')
   ])
   const [{ geometry }] = convertTopology(topology, topology.objects.land).features
-  // Within one MultiPolygon, MapLibre can mistake a simplified island for a hole in another polygon.
-  const geometries = geometry.coordinates.map((rings) => ({ type: 'Polygon', coordinates: rings.map(unwrapRing) }))
-  return { type: 'GeometryCollection', geometries }
+  return { type: 'MultiPolygon', coordinates: geometry.coordinates.map((rings) => rings.map(unwrapRing)) }
 }
 
 /** Converts a layer style of @rnmapbox/maps to a MapLibre layer. */

@@ -27,4 +27,6 @@ export async function showFillFromLocation({ openApp, captureState }) {
   await captureFill('poor-accuracy', 'poorAccuracy', 'inaccurate.message')
   await callService('network', 'setIsOnline', false)
   await captureFill('no-signal', 'mountTakao', 'nearestMunicipalities')
+  await pressButton(t('location.fill.nearestMunicipalities'))
+  await captureState('nearest-municipalities')
 }

@@ -40,3 +40,16 @@ export async function showMissingCoordinates({ openApp, captureState }) {
   await page.getByText(t('location.map.notFound', { qth })).waitFor()
   await captureState('not-found')
 }
+
+export async function showMapFailures({ openApp, captureState }) {
+  const { page, t, dispatchAction } = await openDetailScreen(openApp, QSO_BY_PATH_NAME.domestic)
+  await page.route(/world-atlas/, (route) => route.abort())
+  await dispatchAction(grantPremium())
+  await page.getByText(t('location.map.loadError')).waitFor()
+  await captureState('load-error')
+
+  const app = await openApp({ qsos: [{ ...MY_STATION, ...QSO_BY_PATH_NAME.domestic }] })
+  await app.page.evaluate(() => (globalThis.preview.services.MapView = null))
+  await app.pressButton(/JA3QRG/)
+  await captureState('no-token')
+}

@@ -51,3 +51,8 @@ export async function showUnreachableStore({ openApp, captureState }) {
   await openSubscriptionScreen(openApp, { outcome: 'unreachable' })
   await captureState('store-unreachable')
 }
+
+export async function showMissingOffer({ openApp, captureState }) {
+  await openSubscriptionScreen(openApp, { config: { apiUrl: null } })
+  await captureState('not-on-sale')
+}

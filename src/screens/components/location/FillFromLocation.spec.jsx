@@ -28,9 +28,10 @@ test('fills coordinates, grid and altitude without a signal', async () => {
 
 test('fills the area code only when the user chooses a nearby municipality', async () => {
   const { user } = await fillFromLocation('mountTakao')
-  const choice = await screen.findByRole('radio', { name: '東京都八王子市' })
+  const chooseButton = await screen.findByRole('button', { name: /^Choose a nearby city or town/ })
   expect(screen.getByLabelText('My JCC/JCG')).toHaveDisplayValue('')
-  await user.press(choice)
+  await user.press(chooseButton)
+  await user.press(await screen.findByRole('radio', { name: /東京都八王子市/ }))
   expect(screen.getByLabelText('My JCC/JCG')).toHaveDisplayValue('1002')
 })
 
