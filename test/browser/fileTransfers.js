@@ -1,0 +1,35 @@
+export async function openSettingsScreen({ t, openTab, pressButton }, titleKey) {
+  await openTab('Settings')
+  await pressButton(t(titleKey))
+}
+
+/** Presses the button with the text of `buttonKey` and answers the file dialog with `content`. */
+export async function chooseImportFile(
+  { page, t, pressButton },
+  content,
+  { name = 'LOGLIST.CSV', buttonKey = 'importing.choose' } = {}
+) {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(t(buttonKey))])
+  await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) })
+}
+
+/** Lets `passCount` statements that contain `sqlText` run, then suspends the next until `resumeStatement()`. */
+export async function suspendStatement({ page }, sqlText, passCount) {
+  await page.evaluate(
+    ([text, count]) => {
+      const { database } = globalThis.preview.services
+      const { execute } = database
+      let matchCount = 0
+      database.execute = async (sql, parameters) => {
+        if (sql.includes(text) && matchCount++ === count)
+          await new Promise((resolve) => (globalThis.resumeStatement = resolve))
+        return execute(sql, parameters)
+      }
+    },
+    [sqlText, passCount]
+  )
+  return {
+    waitUntilSuspended: () => page.waitForFunction(() => 'resumeStatement' in globalThis),
+    resumeStatement: () => page.evaluate(() => globalThis.resumeStatement())
+  }
+}
