@@ -101,9 +101,11 @@ export function createAdifTokenizer(encoding) {
           valueEnd = findValueEnd(text, valueStart, length, isOwnExport ? null : encoding)
           nextTagStart = text.indexOf('<', valueEnd)
         }
-        const value = text.slice(valueStart, valueEnd).trim()
-        if (value !== '' && specifier.isRead) record.tags[name] = value
-        if (value !== '' && specifier.isKept) record.otherTags[name] = value
+        const value = length === 0 ? '' : text.slice(valueStart, valueEnd).trim()
+        if (value) {
+          if (specifier.isRead) record.tags[name] = value
+          if (specifier.isKept) record.otherTags[name] = value
+        }
       } else if (name === 'EOR') {
         if (record) addRecord(record, tagStart)
         record = null

@@ -28,8 +28,9 @@ export function createCellCollector(headers, fields) {
       const text = cells[index] && cleanCell(cells[index])
       if (text === '') continue
       const field = fields[index]
-      if (!field) otherTexts[sourceKeys[index] ?? getSourceKey(headers, index)] = text
-      else texts[field] = field === 'remarks' && texts.remarks ? `${texts.remarks} ${text}` : text
+      if (field && !texts[field]) texts[field] = text
+      else if (field === 'remarks') texts.remarks += ` ${text}`
+      else otherTexts[sourceKeys[index] ?? getSourceKey(headers, index)] = text
     }
     return { texts, otherTexts }
   }

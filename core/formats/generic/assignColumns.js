@@ -1,8 +1,11 @@
 import { isDateText } from '../values/dates.js'
-import { findHeaderField } from './headerNames.js'
+import { findHeaderField, isVagueHeader } from './headerNames.js'
 
 const SAMPLED_ROW_COUNT = 50
 const MAX_COLUMN_COUNT = 500
+
+// A table can have several remarks columns, and one column each for JCC and JCG.
+const REPEATABLE_FIELDS = ['remarks', 'theirAreaCode']
 
 function describeColumns(headers, records) {
   const sampledRows = records.slice(0, SAMPLED_ROW_COUNT).map((record) => record.cells)
@@ -12,6 +15,13 @@ function describeColumns(headers, records) {
     const samples = sampledRows.map((cells) => cells[index]?.trim()).filter(Boolean)
     return { index, header, samples, field: findHeaderField(header) }
   }).filter((column) => column.header !== '' || column.samples.length > 0)
+}
+
+function releaseVagueColumns(columns) {
+  const namedFields = columns.filter((column) => !isVagueHeader(column.header)).map((column) => column.field)
+  for (const column of columns) {
+    if (isVagueHeader(column.header) && namedFields.includes(column.field)) column.field = null
+  }
 }
 
 /** Corrects the headers whose meaning depends on the other columns or on the values. */
@@ -27,16 +37,17 @@ function resolveDateAndTime(columns) {
 
 /**
  * Returns `{ index, header, sample, field, isRecognized }` for each column that has a header or values.
- * `columnFields` holds the user's choices by index. Only remarks can come from more than one column.
+ * `columnFields` holds the user's choices by index.
  */
 export function assignColumns(headers, records, columnFields = {}) {
   const columns = describeColumns(headers, records)
+  releaseVagueColumns(columns)
   resolveDateAndTime(columns)
 
   const chosenFields = Object.values(columnFields)
   const recognizedFields = []
   return columns.map(({ index, header, samples, field }) => {
-    const isRecognized = field === 'remarks' || (field !== null && !recognizedFields.includes(field))
+    const isRecognized = REPEATABLE_FIELDS.includes(field) || (field !== null && !recognizedFields.includes(field))
     recognizedFields.push(field)
     const isAvailable = isRecognized && (field === 'remarks' || !chosenFields.includes(field))
     const defaultField = isAvailable ? field : null

@@ -50,6 +50,17 @@ describe('columns', () => {
     expect(qsos).toMatchObject([{ theirQth: '高尾山', sourceFields: { csv: { QTH: '八王子' } } }])
   })
 
+  test('a vague header gives way to a precise one', async () => {
+    const text =
+      'Station,Sent,Time Off,Zone,Call,RST Sent,Date,Time On,Freq\nJA1QRZ,Y,0910,25,JA1QRA,59,20260105,0903,7.025'
+    expect(await readQsos(text)).toMatchObject([{ ...QSO, rstSent: '59' }])
+  })
+
+  test('separate JCC and JCG columns both give the area code', async () => {
+    const qsos = await readQsos('Call,Date,JCC,JCG\nJA1QRA,2026-01-05,1002,\nJA1QRB,2026-01-05,,11003')
+    expect(qsos.map((qso) => qso.theirAreaCode)).toEqual(['1002', '11003'])
+  })
+
   test('a table without a header can be assigned', async () => {
     const columnFields = { 0: 'date', 1: 'callsign', 2: 'frequencyMhz' }
     expect(await readQsos('2026-01-05 09:03,JA1QRA,7.025', { columnFields })).toMatchObject([QSO])

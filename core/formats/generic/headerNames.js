@@ -11,8 +11,8 @@ const HEADER_NAMES_BY_FIELD = {
   portable: 'ポータブル 移動エリア',
   date: `qsodate datetime dateandtime qsodatetime qsoat timestamp dateon startdate
     日付 年月日 月日 交信日 交信日付 交信年月日 運用日 日時 交信日時 開始日時`,
-  time: 'timeon qsotime starttime start utc jst gmt 時刻 時間 交信時刻 交信時間 開始時刻 開始時間 開始',
-  timeZone: 'tz zone タイムゾーン',
+  time: 'timeon timeoff qsotime starttime start utc jst gmt 時刻 時間 交信時刻 交信時間 開始時刻 開始時間 開始',
+  timeZone: 'tz タイムゾーン',
   frequencyMhz: 'frequency freq qrg mhz khz 周波数 運用周波数',
   band: 'バンド 周波数帯',
   mode: 'モード 電波型式 電波形式 電波の型式 型式 運用モード',
@@ -50,6 +50,9 @@ const HEADER_NAMES_BY_FIELD = {
     備考 備考1 備考2 メモ コメント 記事 摘要`
 }
 
+// These also have other meanings: "Station" can be mine, and "Sent" can be about the card.
+const VAGUE_HEADER_NAMES = 'station worked start timeoff 時間 sent rcvd received location 住所 code コード'.split(' ')
+
 /** The fields that a column of a generic CSV can be assigned to. A `date` column may hold the time too. */
 export const CSV_COLUMN_FIELDS = Object.keys(HEADER_NAMES_BY_FIELD)
 
@@ -58,6 +61,11 @@ const FIELDS_BY_HEADER_NAME = new Map(
     [field.toLowerCase(), ...names.split(/\s+/)].map((name) => [name, field])
   )
 )
+
+/** Tests whether `header` should give way to any other header of the same field. */
+export function isVagueHeader(header) {
+  return VAGUE_HEADER_NAMES.includes(getHeaderName(header))
+}
 
 /** Returns the member of `CSV_COLUMN_FIELDS` that `header` names, with or without a unit or zone, or null. */
 export function findHeaderField(header) {

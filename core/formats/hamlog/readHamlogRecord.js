@@ -11,6 +11,7 @@ import { deriveHamlogValues, DX_FLAG, joinRemarks, splitRemarks } from './hamlog
 
 const CELL_COUNT = 16
 const QSL_CELL_INDEX = 9
+const FLAGS_CELL_INDEX = 14
 const TIMESTAMP_OPTIONS = { timeZone: 'JST' }
 const FREQUENCY_UNITS = ['mhz', 'khz']
 const DX_CODE_PATTERN = /^\d{3}[A-Z]$/
@@ -43,6 +44,16 @@ export function isCertainHamlogRow(rowCells) {
   )
 }
 
+/** Returns at least `CELL_COUNT` trimmed cells. Text in place of the flags is remarks after an unquoted comma. */
+function getCellTexts(cells) {
+  const texts = cells.map((cell) => cell.trim())
+  let overflowCount = 0
+  while (Number.isNaN(Number(texts[FLAGS_CELL_INDEX + overflowCount] ?? ''))) overflowCount++
+  if (overflowCount > 0) texts[FLAGS_CELL_INDEX - 1] += `,${texts.splice(FLAGS_CELL_INDEX, overflowCount).join(',')}`
+  while (texts.length < CELL_COUNT) texts.push('')
+  return texts
+}
+
 /** Returns the three positional QSL marks. A leading space is a blank route, unless every cell has one. */
 function getQslMarks(cells) {
   const marks = cells[QSL_CELL_INDEX] ?? ''
@@ -67,8 +78,7 @@ function getInexactValues(values, remarks1, remarks2, qso) {
 /** Converts the `cells` of a Turbo HAMLOG row to `{ qso }`, or throws a `RowFailure`. */
 export function readHamlogRecord(record) {
   const cells = dropRecordNumber(record.cells)
-  const texts = cells.map((cell) => cell.trim())
-  while (texts.length < CELL_COUNT) texts.push('')
+  const texts = getCellTexts(cells)
   const [call, date, time, rstSent, rstRcvd, frequency, modeText, code, grid, , name, qth, remarks1, remarks2, flags] =
     texts
 

@@ -30,6 +30,7 @@ test.each([
   [{ qsl: 'DN' }, { qslRoute: 'direct', qslSent: 'sent', qslRcvd: false }],
   [{ qsl: '  *' }, { qslRoute: 'none', qslSent: 'no', qslRcvd: true }],
   [{ remarks1: '山頂', remarks2: '%東京都%' }, { remarks: '山頂 %東京都%' }],
+  [{ remarks2: '山頂,強風' }, { remarks: '山頂,強風' }],
   [{ remarks2: '%%' }, { remarks: null }]
 ])('reads %j as %j', async (cells, expected) => {
   expect(await readQsos(formatHamlogRow(cells))).toMatchObject([expected])

@@ -1,4 +1,5 @@
 import { addMilliseconds } from '../../dates.js'
+import { memoizeByText } from '../../memoize.js'
 import { normalizeText } from '../../text.js'
 import { RowFailure } from '../errors.js'
 import { padNumber, parseDate } from './dates.js'
@@ -62,6 +63,8 @@ function parseTime(text, hasSeconds = false) {
   return parseSeparatedTime(timeText) ?? parseCompactTime(timeText, hasSeconds)
 }
 
+const parseCachedTime = memoizeByText(parseTime)
+
 /** Returns the ISO timestamp `seconds` after midnight UTC on `date`. Most rows need no `Date`, which is slow. */
 function formatTimestamp(date, seconds) {
   if (seconds < 0 || seconds >= DAY_SECONDS) return addMilliseconds(`${date}T00:00:00.000Z`, seconds * 1000)
@@ -78,7 +81,8 @@ export function readTimestamp(dateText, timeText, { timeZone, dateOrder, hasSeco
   const parsedDate = parseDate(dateText, dateOrder)
   if (!parsedDate) throw new RowFailure('dateInvalid', dateText)
 
-  const time = parseTime(timeText || parsedDate.timeText || '0:00', hasSeconds)
+  const text = timeText || parsedDate.timeText || '0:00'
+  const time = hasSeconds ? parseTime(text, true) : parseCachedTime(text)
   if (!time) throw new RowFailure('timeInvalid', timeText || dateText)
   const offsetSeconds = time.offsetSeconds ?? parseZoneOffset(timeZone)
   if (offsetSeconds === null) throw new RowFailure('timeInvalid', timeZone)
