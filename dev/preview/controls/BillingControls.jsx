@@ -52,14 +52,11 @@ export function BillingControls({ services: { billing }, store }) {
   return (
     <fieldset>
       <legend>Subscription ({planStatus})</legend>
-      {active && receipt
-        ? Object.entries(LABEL_BY_CHANGE).map(([change, label]) =>
-            renderButton(label, () => changeSubscription(change))
-          )
-        : [
-            renderButton('Grant Premium', () => store.dispatch(grantPremium())),
-            renderButton('End Premium', () => store.dispatch(expirePremium()))
-          ]}
+      {renderButton('Grant Premium', () => store.dispatch(grantPremium()))}
+      {renderButton('End Premium', () => store.dispatch(expirePremium()))}
+      {active &&
+        receipt &&
+        Object.entries(LABEL_BY_CHANGE).map(([change, label]) => renderButton(label, () => changeSubscription(change)))}
       {planStatus === 'pending' && renderButton('Approve payment', billing.approvePayment)}
       {renderSelect('Store', 'storeName', ['apple', 'google'])}
       {renderSelect('Purchase outcome', 'outcome', BILLING_OUTCOMES)}

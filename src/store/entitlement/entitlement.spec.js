@@ -129,6 +129,14 @@ describe('refresh', () => {
     expect(selectValue(selectIsPremium)).toBe(true)
   })
 
+  test('asks the server with the stored receipt while the device cannot reach the store', async () => {
+    const { billing, callEndpoint, selectValue } = await openSubscriberDevice()
+    await billing.changeSubscription('cancel')
+    billing.setOptions({ outcome: 'unreachable' })
+    await callEndpoint(refreshEntitlement)
+    expect(selectValue(selectPlanStatus)).toBe('ending')
+  })
+
   test('leaves the entitlement unchanged when verification fails', async () => {
     const { callEndpoint, selectValue } = await openSubscriberDevice()
     const entitlement = selectValue(selectEntitlement)

@@ -59,14 +59,14 @@ export async function manageSubscription({ billing }) {
 /** Picks up an interrupted purchase, a renewal, a cancellation or a refund. It shows no store dialog. */
 export async function refreshEntitlement(context) {
   const { billing, backend, dispatch, getState } = context
-  const purchase = await billing.getEntitlement().catch(throwBillingError)
-  if (purchase.status === 'purchased') {
+  const purchase = await billing.getEntitlement().catch(() => null)
+  if (purchase?.status === 'purchased') {
     await applyPurchase(context, purchase)
     return
   }
-  dispatch(setIsPaymentPending(purchase.status === 'pending'))
+  if (purchase) dispatch(setIsPaymentPending(purchase.status === 'pending'))
 
-  // The store lists nothing after a refund, but also while its account is signed out. The server can tell which.
+  // The store gives no receipt after a refund, but also while it is unreachable or signed out. The server can tell.
   const storedEntitlement = selectEntitlement(getState())
   if (!storedEntitlement.active || !storedEntitlement.receipt) return
   const entitlement = await verifyReceipt(backend, storedEntitlement)
