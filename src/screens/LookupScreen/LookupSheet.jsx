@@ -33,9 +33,12 @@ export function LookupSheet({ callsign, onUseQth, onDismiss }) {
     )
   }
 
-  const footer = lookup.result?.address && (
+  const address = lookup.result?.address
+  const footer = address && (
     <ActionBar>
-      {isPortableCallsign(callsign) && <Notice icon="home-outline" message={t('lookup.homeLocationNote')} />}
+      {isPortableCallsign(callsign) && (
+        <Notice icon="home-outline" title={address} message={t('lookup.homeLocationNote')} />
+      )}
       <Button icon="map-marker-outline" label={t('lookup.useQth')} onPress={() => copyLocation(lookup.result)} />
     </ActionBar>
   )
