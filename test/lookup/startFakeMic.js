@@ -1,4 +1,4 @@
-import { createHtmlResponse, RESPONSES_BY_FAULT, startFakeServer } from './startFakeServer.js'
+import { createHtmlResponse, createJsonResponse, RESPONSES_BY_FAULT, startFakeServer } from './startFakeServer.js'
 
 const LIST_PATH = '/musen/list'
 const MASK = '＊＊＊＊＊'
@@ -13,10 +13,6 @@ const PARAMETER_RULES = [
   { name: 'OW', pattern: /^AT$/, errorCode: 'EQ00008' },
   { name: 'MA', pattern: /^[A-Za-z\d]{1,12}$/, errorCode: 'EQ00031' }
 ]
-
-function createJsonResponse(status, body) {
-  return { status, headers: { 'Content-Type': 'application/json;charset=UTF-8' }, body: JSON.stringify(body) }
-}
 
 /** Returns one element of MIC's `musen` array. */
 export function formatMicRecord({ callsign, name, location, radioSpec, isMobile, expiry }, index = 0) {

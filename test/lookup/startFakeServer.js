@@ -2,6 +2,10 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text as readText } from 'node:stream/consumers'
 
+export function createJsonResponse(status, body) {
+  return { status, headers: { 'Content-Type': 'application/json;charset=UTF-8' }, body: JSON.stringify(body) }
+}
+
 export function createHtmlResponse(status, bodyHtml, headers) {
   return {
     status,
