@@ -49,7 +49,8 @@ export default [
   ) STRICT`,
   // The trailing columns let a search or QSL filter reject a row without reading the table.
   'CREATE INDEX qsosByTime ON qsos (datetimeUtc, id, qslSent, qslRcvd, searchText) WHERE deleted = 0',
-  'CREATE INDEX qsosByStation ON qsos (baseCallsign, datetimeUtc, id) WHERE deleted = 0',
+  // The trailing columns cover the summary of a station's history.
+  'CREATE INDEX qsosByStation ON qsos (baseCallsign, datetimeUtc, id, band, qslSent, qslRcvd) WHERE deleted = 0',
 
   `CREATE TABLE presets (
     id TEXT NOT NULL PRIMARY KEY,
