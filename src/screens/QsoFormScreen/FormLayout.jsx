@@ -4,27 +4,20 @@ import { View } from 'react-native'
 
 import { useStyles } from '../../styles/useStyles.js'
 import { ActionBar, Button, ButtonRow, Notice, Screen, ScrollContent } from '../../ui/index.js'
+import { BureauNote } from '../LookupScreen/BureauNote.jsx'
 import { DigitRow } from './fields/DigitRow.jsx'
 import { SubmitContext } from './fields/FormField.jsx'
-import { useFormSelector } from './hooks/formHooks.js'
+import { useCallsign, useFieldValue, useFormSelector } from './hooks/formHooks.js'
 import { ActivateInputContext, useActiveInput } from './hooks/useActiveInput.js'
 import { EntryPanel } from './panel/EntryPanel.jsx'
-import { FormBlacklistBanner, FormBureauNote } from './panel/StationNotices.jsx'
-import { SuggestionList } from './panel/SuggestionList.jsx'
 import { EquipmentSection } from './sections/EquipmentSection.jsx'
 import { MyStationSection } from './sections/MyStationSection.jsx'
 import { RemarksSection } from './sections/RemarksSection.jsx'
 import { TheirStationCard } from './sections/TheirStationCard.jsx'
 
-const ContactFields = memo(function ContactFields() {
-  return (
-    <>
-      <EntryPanel />
-      <FormBlacklistBanner />
-      <SuggestionList />
-    </>
-  )
-})
+function FormBureauNote() {
+  return <BureauNote callsign={useCallsign()} qslRoute={useFieldValue('qslRoute')} />
+}
 
 const DetailFields = memo(function DetailFields() {
   const styles = useStyles(createStyles)
@@ -42,7 +35,7 @@ const DetailFields = memo(function DetailFields() {
 /** The screen of a new or edited contact. `status` is an element below the panel. Return runs the first button. */
 export function FormLayout({ title, status, errorMessage, onSave, onSaveAndNext }) {
   const { t } = useTranslation()
-  const { activateInput, insertText, scrollToTop, scrollProps, contentRef } = useActiveInput()
+  const { activateInput, insertText, scrollToTop, handleCallsignLayout, scrollProps, contentRef } = useActiveInput()
   const initialValues = useFormSelector((state) => state.form.initialValues)
 
   // Each contact of a run has its own `initialValues`.
@@ -72,7 +65,7 @@ export function FormLayout({ title, status, errorMessage, onSave, onSaveAndNext 
         <View ref={contentRef} collapsable={false}>
           <ActivateInputContext value={activateInput}>
             <SubmitContext value={onSaveAndNext ?? onSave}>
-              <ContactFields />
+              <EntryPanel onCallsignLayout={handleCallsignLayout} />
               {status}
               <DetailFields />
             </SubmitContext>

@@ -15,7 +15,7 @@ import { SavedStatus, StatusLine } from './panel/SavedStatus.jsx'
 
 /** Returns the characters typed after `savedText` while the contact was being written: they start the next callsign. */
 function getTypeAhead(text, savedText) {
-  return text.toUpperCase().startsWith(savedText.toUpperCase()) ? text.slice(savedText.length) : ''
+  return text.startsWith(savedText) ? text.slice(savedText.length) : ''
 }
 
 /** The form for a run of new contacts. `requestedCallsign` is the callsign that opened it, or ''. */
@@ -48,7 +48,9 @@ export function NewQsoForm({ presets, requestedCallsign }) {
   const saveAndContinue = useCallback(async () => {
     // The second tap of a double tap finds the next form untouched, and must not report its missing callsign.
     const isRepeatedTap = hasSaved && !hasFormChanges(formStore.getState().form)
-    if (isRepeatedTap || (await saveContact())) formStore.dispatch(requestFocus('callsign'))
+    formStore.dispatch(requestFocus('callsign'))
+    // The duplicate question may take the focus in between.
+    if (!isRepeatedTap && (await saveContact())) formStore.dispatch(requestFocus('callsign'))
   }, [formStore, hasSaved, saveContact])
 
   const { saveAndClose, discardDialog } = useFormExit(saveContact, () => store.dispatch(discardDraft()))

@@ -1,5 +1,13 @@
 import { configureStore, createSlice, original } from '@reduxjs/toolkit'
-import { applyArea, applyFill, applySuggestion, changeField, hasTypedDate, validateField } from '@yamabiko/core'
+import {
+  applyArea,
+  applyFill,
+  applySuggestion,
+  changeField,
+  hasTypedDate,
+  normalizeCallsign,
+  validateField
+} from '@yamabiko/core'
 
 const EDITOR_BY_FIELD = {
   date: 'time',
@@ -84,10 +92,14 @@ const formSlice = createSlice({
     toggleEditor(state, { payload: editorName }) {
       state.openEditor = state.openEditor === editorName ? null : editorName
     },
-    toggleSection({ unfoldedSections }, { payload: sectionName }) {
-      unfoldedSections[sectionName] = !unfoldedSections[sectionName]
+    toggleSection(state, { payload: sectionName }) {
+      state.unfoldedSections[sectionName] = !state.unfoldedSections[sectionName]
+      if (sectionName === 'remarks' && state.unfoldedSections.remarks) state.focusRequest = 'remarks'
     },
     setActiveField(state, { payload: fieldName }) {
+      if (state.activeFieldName === 'callsign' && fieldName !== 'callsign') {
+        state.form.values.callsign = normalizeCallsign(state.form.values.callsign)
+      }
       state.activeFieldName = fieldName
     },
     requestFocus(state, { payload: fieldName }) {

@@ -50,12 +50,12 @@ export function FormField({ fieldName, component: Field = TextField, returnField
     dispatch(requestFocus(null))
     inputRef.current.focus()
     // An input that already has the focus emits no event, but may have been scrolled out of view.
-    activateInput({ inputRef, insertText })
-  }, [isFocusRequested, dispatch, activateInput, insertText])
+    activateInput({ fieldName, inputRef, insertText })
+  }, [isFocusRequested, fieldName, dispatch, activateInput, insertText])
 
   function handleFocus() {
     dispatch(setActiveField(fieldName))
-    activateInput({ inputRef, insertText })
+    activateInput({ fieldName, inputRef, insertText })
   }
 
   const returnKeyProps = {

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef } from 'react'
 
-// The space kept visible around the focused input, for its label above and its error below.
+// The space kept visible around the focused input, for its label above, and its error or a suggestion below.
 const TOP_MARGIN = 32
 const BOTTOM_MARGIN = 56
 
@@ -9,22 +9,26 @@ export const ActivateInputContext = createContext(null)
 
 /**
  * Tracks the focused input and keeps it within the part of the ScrollView that the keyboard leaves visible.
- * A field calls `activateInput({ inputRef, insertText })` on focus. `scrollProps` go to the ScrollView, and
- * `contentRef` to its only child.
+ * A field calls `activateInput({ fieldName, inputRef, insertText })` on focus. `scrollProps` go to the ScrollView, and
+ * `contentRef` to its only child. The callsign extends over the view that reports to `handleCallsignLayout`, so that
+ * the keyboard cannot hide a blacklist banner.
  */
 export function useActiveInput() {
   const scrollViewRef = useRef(null)
   const contentRef = useRef(null)
   const viewportRef = useRef({ offset: 0, height: 0 })
-  const activeInputRef = useRef(null)
+  const activeInputRef = useRef({})
+  const callsignHeightRef = useRef(0)
 
   const scrollToActiveInput = useCallback(() => {
-    const input = activeInputRef.current?.inputRef.current
+    const { fieldName, inputRef } = activeInputRef.current
+    const input = inputRef?.current
     if (!input || !contentRef.current) return
     input.measureLayout(contentRef.current, (_left, top, _width, inputHeight) => {
       const { offset, height } = viewportRef.current
       if (height === 0 || !input.isFocused()) return
-      const minOffset = top + inputHeight + BOTTOM_MARGIN - height
+      const fieldHeight = fieldName === 'callsign' ? callsignHeightRef.current - TOP_MARGIN : inputHeight
+      const minOffset = top + fieldHeight + BOTTOM_MARGIN - height
       const nextOffset = Math.max(0, Math.min(Math.max(offset, minOffset), top - TOP_MARGIN))
       if (nextOffset !== offset) scrollViewRef.current.scrollTo({ y: nextOffset, animated: false })
     })
@@ -44,6 +48,15 @@ export function useActiveInput() {
     scrollToActiveInput()
   }, [scrollToActiveInput])
 
+  const handleCallsignLayout = useCallback(
+    (event) => {
+      const hasGrown = event.nativeEvent.layout.height > callsignHeightRef.current
+      callsignHeightRef.current = event.nativeEvent.layout.height
+      if (hasGrown) scrollToActiveInput()
+    },
+    [scrollToActiveInput]
+  )
+
   const insertText = useCallback((text) => activeInputRef.current.insertText(text), [])
 
   const scrollProps = {
@@ -57,5 +70,5 @@ export function useActiveInput() {
       scrollToActiveInput()
     }
   }
-  return { activateInput, insertText, scrollToTop, scrollProps, contentRef }
+  return { activateInput, insertText, scrollToTop, handleCallsignLayout, scrollProps, contentRef }
 }

@@ -1,4 +1,4 @@
-import { getDefaultReport, normalizeCallsign } from '@yamabiko/core'
+import { getDefaultReport } from '@yamabiko/core'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
@@ -26,7 +26,6 @@ function CallsignField() {
   const { t } = useTranslation()
   const dispatch = useFormDispatch()
   const text = useFieldValue('callsign')
-  const isActive = useFormSelector((state) => state.activeFieldName === 'callsign')
   const hasSuggestions = useSuggestions().length > 0
   // A long callsign stays fully visible by moving the reports to the next line.
   const widthStyle = { flexBasis: useFieldWidth(Math.max(text.length, MIN_CALLSIGN_COLUMNS)) }
@@ -42,7 +41,6 @@ function CallsignField() {
       fieldName="callsign"
       nextFieldName="rstSent"
       label={t('common.fields.callsign')}
-      value={isActive ? text : normalizeCallsign(text)}
       style={[styles.callsign, widthStyle]}
       onBlur={handleBlur}
     />

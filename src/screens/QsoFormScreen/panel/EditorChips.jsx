@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { selectIsEditorOpen, toggleEditor } from '../../../store/entry/formStore.js'
 import { useStyles } from '../../../styles/useStyles.js'
-import { Chip, MISSING_VALUE } from '../../../ui/index.js'
+import { Chip, MISSING_VALUE, WrappingRow } from '../../../ui/index.js'
 import { getModeLabel } from '../../components/qsoLabels.js'
 import { useFormatters } from '../../hooks/useFormatters.js'
 import { useBand, useEditedQso, useFieldValue, useFormDispatch, useFormSelector } from '../hooks/formHooks.js'
@@ -58,14 +58,15 @@ function QslChip() {
   return <EditorChip editorName="qsl" icon={icon} label={t(`common.qslRoutes.${qslRoute}`)} textVariant="caption" />
 }
 
-/** The values that seldom change during a run. Each chip opens its editor. */
+/** The values that seldom change during a run. Each chip opens its editor. An edit has the space to show them all. */
 export function EditorChips() {
+  const Row = useEditedQso() ? WrappingRow : ChipScroller
   return (
-    <ChipScroller>
+    <Row>
       <TimeChip />
       <SignalChip />
       <QslChip />
-    </ChipScroller>
+    </Row>
   )
 }
 

@@ -1,13 +1,16 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { selectIsEditorOpen } from '../../../store/entry/formStore.js'
 import { useStyles } from '../../../styles/useStyles.js'
-import { useEditedQso, useFormSelector } from '../hooks/formHooks.js'
+import { BlacklistBanner } from '../../components/BlacklistBanner.jsx'
+import { useCallsign, useEditedQso, useFormSelector } from '../hooks/formHooks.js'
 import { CallsignRow } from './CallsignRow.jsx'
 import { EditorChips } from './EditorChips.jsx'
 import { QslEditor } from './QslEditor.jsx'
-import { SignalEditor } from './SignalEditor.jsx'
+import { OutOfBandWarning, SignalEditor } from './SignalEditor.jsx'
 import { StationLine } from './StationLine.jsx'
+import { SuggestionList } from './SuggestionList.jsx'
 import { TimeEditor } from './TimeEditor.jsx'
 
 function EditorStrip({ editorName, children }) {
@@ -16,36 +19,54 @@ function EditorStrip({ editorName, children }) {
   return isOpen && <View style={styles.strip}>{children}</View>
 }
 
-/** The tinted panel with everything that a contact in a run needs. It is orange for a new contact, blue for an edit. */
-export function EntryPanel() {
-  const styles = useStyles(createStyles)
-  const editedQso = useEditedQso()
-  return (
-    <View style={[styles.panel, editedQso && styles.editPanel]}>
-      <EditorChips />
-      <EditorStrip editorName="time">
-        <TimeEditor />
-      </EditorStrip>
-      <EditorStrip editorName="qsl">
-        <QslEditor />
-      </EditorStrip>
-      <EditorStrip editorName="signal">
-        <SignalEditor />
-      </EditorStrip>
-      <CallsignRow />
-      <StationLine />
-    </View>
-  )
+function FormBlacklistBanner() {
+  return <BlacklistBanner callsign={useCallsign()} />
 }
 
+/**
+ * The tinted panel with everything that a contact in a run needs. It is orange for a new contact and blue for an edit.
+ * `onCallsignLayout` receives the layout events of the callsign row together with what it shows about the station.
+ */
+export const EntryPanel = memo(function EntryPanel({ onCallsignLayout }) {
+  const styles = useStyles(createStyles)
+  const panelStyle = [styles.panel, useEditedQso() && styles.editPanel]
+  return (
+    <>
+      <View style={[panelStyle, styles.editors]}>
+        <EditorChips />
+        <EditorStrip editorName="time">
+          <TimeEditor />
+        </EditorStrip>
+        <EditorStrip editorName="qsl">
+          <QslEditor />
+        </EditorStrip>
+        <EditorStrip editorName="signal">
+          <SignalEditor />
+        </EditorStrip>
+        <OutOfBandWarning />
+      </View>
+      <View onLayout={onCallsignLayout}>
+        <View style={[panelStyle, styles.station]}>
+          <CallsignRow />
+          <StationLine />
+        </View>
+        <FormBlacklistBanner />
+      </View>
+      <SuggestionList />
+    </>
+  )
+})
+
 const createStyles = ({ colors, spacing }) => ({
-  panel: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.tertiaryContainer },
+  panel: { gap: spacing.sm, paddingHorizontal: spacing.md, backgroundColor: colors.tertiaryContainer },
   editPanel: { backgroundColor: colors.primaryContainer },
+  editors: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+  station: { paddingBottom: spacing.md },
   strip: {
     gap: spacing.sm,
-    marginBottom: spacing.xs,
-    paddingBottom: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.pressed
+    marginHorizontal: -spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.background
   }
 })

@@ -1,18 +1,17 @@
 import { QSL_ROUTES } from '@yamabiko/core'
 import { useTranslation } from 'react-i18next'
 
-import { DateField } from '../../../ui/index.js'
+import { ChoiceChips, DateField } from '../../../ui/index.js'
 import { FieldRow } from '../fields/FieldRow.jsx'
 import { FormField } from '../fields/FormField.jsx'
 import { useFieldState } from '../hooks/formHooks.js'
-import { ScrollingChoice } from './ChipScroller.jsx'
 
 export function QslEditor() {
   const { t } = useTranslation()
   const [qslRoute, setQslRoute] = useFieldState('qslRoute')
   return (
     <>
-      <ScrollingChoice
+      <ChoiceChips
         label={t('entry.editors.qsl')}
         options={QSL_ROUTES.map((value) => ({ value, label: t(`common.qslRoutes.${value}`) }))}
         value={qslRoute}

@@ -1,16 +1,18 @@
+import { normalizeAreaCode } from '@yamabiko/core'
 import { useTranslation } from 'react-i18next'
 
+import { useFindNewAwardKindsQuery } from '../../../store/awards/awardApi.js'
 import { useStyles } from '../../../styles/useStyles.js'
 import { Pill, WrappingRow } from '../../../ui/index.js'
 import { useFormatters } from '../../hooks/useFormatters.js'
-import { useBand, useEditedQso } from '../hooks/formHooks.js'
+import { useBand, useEditedQso, useFieldValue } from '../hooks/formHooks.js'
 
 function CardPills({ history: { hasQueuedCard, hasSentCard, hasReceivedCard } }) {
   const { t } = useTranslation()
   if (!hasQueuedCard && !hasSentCard && !hasReceivedCard) return <Pill label={t('common.qslStatuses.none')} />
   return (
     <>
-      {hasQueuedCard && <Pill label={t('common.qslStatuses.queued')} />}
+      {hasQueuedCard && !hasSentCard && <Pill label={t('common.qslStatuses.queued')} />}
       {hasSentCard && <Pill label={t('common.qslStatuses.sent')} />}
       {hasReceivedCard && <Pill label={t('common.qslStatuses.received')} />}
     </>
@@ -25,28 +27,35 @@ function HistoryPills({ history }) {
   if (history.qsoCount === 0) return <Pill label={t('entry.station.firstContact')} />
 
   const date = formatShortDate(getDate(history.lastDatetimeUtc))
+  const labelValues = { count: history.qsoCount, date }
+  if (!isNew) return <Pill label={t('entry.station.otherHistory', labelValues)} />
   return (
     <>
-      <Pill
-        label={t(isNew ? 'entry.station.history' : 'entry.station.otherHistory', { count: history.qsoCount, date })}
-      />
-      {isNew && history.isWorkedToday && <Pill tone="warning" label={t('entry.station.workedToday')} />}
-      {isNew && history.isNewOnBand && (
-        <Pill tone="success" label={t('entry.station.newOnBand', { band: formatBand(band) })} />
-      )}
+      <Pill label={t('entry.station.history', labelValues)} />
       <CardPills history={history} />
+      {history.isWorkedToday && <Pill tone="warning" label={t('entry.station.workedToday')} />}
+      {history.isNewOnBand && <Pill tone="success" label={t('entry.station.newOnBand', { band: formatBand(band) })} />}
     </>
   )
 }
 
-export function StationPills({ historyQuery }) {
+function AwardPills({ callsign }) {
+  const { t } = useTranslation()
+  const theirAreaCode = normalizeAreaCode(useFieldValue('theirAreaCode'))
+  const { data: kinds = [] } = useFindNewAwardKindsQuery({ callsign, theirAreaCode })
+  return kinds.map((kind) => <Pill key={kind} tone="success" label={t(`entry.station.newAwardKinds.${kind}`)} />)
+}
+
+export function StationPills({ callsign, historyQuery }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
+  const isNew = !useEditedQso()
   const { data: history, isError } = historyQuery
   return (
     <WrappingRow style={styles.row}>
       {isError && <Pill tone="error" label={t('common.readErrorTitle')} />}
       {!isError && history && <HistoryPills history={history} />}
+      {!isError && isNew && <AwardPills callsign={callsign} />}
     </WrappingRow>
   )
 }

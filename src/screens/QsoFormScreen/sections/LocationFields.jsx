@@ -58,7 +58,7 @@ export function LocationFields({ side }) {
   return (
     <>
       <FormField fieldName={qth} label={t(`entry.fields.${qth}`)} autoComplete="off" />
-      <FieldRow widths={[144, 108]}>
+      <FieldRow widths={[152, 100]}>
         <AreaCodeField side={side} />
         <FormField {...ASCII_INPUT_PROPS} fieldName={grid} label={t(`entry.fields.${grid}`)} textVariant="mono" />
       </FieldRow>

@@ -32,7 +32,7 @@ export function MyStationSection() {
         textVariant="mono"
       />
       <LocationFields side="my" />
-      <FieldRow widths={[144, 108]}>
+      <FieldRow widths={[152, 100]}>
         <FormField fieldName="weather" label={t('common.fields.weather')} autoComplete="off" />
         <FormField {...DECIMAL_INPUT_PROPS} fieldName="myAltitudeM" label={t('entry.fields.myAltitudeM')} />
       </FieldRow>
