@@ -7,6 +7,6 @@ export function createMemoryDatabase(sqlite3) {
     async open() {
       connection ??= new sqlite3.oo1.DB(':memory:')
     },
-    execute: async (sql, parameters) => executeSql(connection, sql, parameters)
+    execute: async (sql, parameters) => executeSql(sqlite3, connection, sql, parameters)
   }
 }

@@ -4,6 +4,7 @@ import initializeSqlite from '/vendor/sqlite/sqlite3.mjs'
 
 const RETRY_INTERVAL_MS = 50
 
+let sqlite3 = null
 let pool = null
 let connection = null
 
@@ -30,7 +31,7 @@ async function openPool() {
   await waitForFileAccess(await navigator.storage.getDirectory())
   // The only warning is about the `opfs` VFS, which is not used.
   globalThis.sqlite3ApiConfig = { warn: () => {} }
-  const sqlite3 = await initializeSqlite()
+  sqlite3 = await initializeSqlite()
   return sqlite3.installOpfsSAHPoolVfs({})
 }
 
@@ -42,7 +43,7 @@ const OPERATIONS = {
     // Without shared memory, SQLite supports WAL only in this mode.
     connection.exec('PRAGMA locking_mode = EXCLUSIVE')
   },
-  execute: (sql, parameters) => executeSql(connection, sql, parameters),
+  execute: (sql, parameters) => executeSql(sqlite3, connection, sql, parameters),
   async deleteFiles() {
     pool ??= await openPool()
     connection?.close()
