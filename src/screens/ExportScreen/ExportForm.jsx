@@ -13,6 +13,7 @@ export function ExportForm({ format, scope, dateTexts, countsByScope, isLocked, 
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const scrollViewRef = useRef(null)
+  const detailsOffsetRef = useRef(0)
   const qsoCount = countsByScope[scope]
 
   const formatOptions = EXPORT_FORMATS.map((value) => ({
@@ -34,21 +35,21 @@ export function ExportForm({ format, scope, dateTexts, countsByScope, isLocked, 
 
   // The date fields come last, where a small screen or the keyboard would hide them.
   function revealDateFields() {
-    if (scope === 'range') scrollViewRef.current.scrollToEnd({ animated: false })
+    if (scope === 'range') scrollViewRef.current?.scrollTo({ y: detailsOffsetRef.current, animated: false })
+  }
+
+  function handleDetailsLayout(event) {
+    detailsOffsetRef.current = event.nativeEvent.layout.y
+    revealDateFields()
   }
 
   return (
-    <ScrollContent
-      ref={scrollViewRef}
-      isPadded={false}
-      onLayout={revealDateFields}
-      onContentSizeChange={revealDateFields}
-    >
+    <ScrollContent ref={scrollViewRef} isPadded={false} onLayout={revealDateFields}>
       <SectionTitle title={t('exporting.format')} />
       <RadioList label={t('exporting.format')} options={formatOptions} value={format} onChange={setFormat} />
       <SectionTitle title={t('exporting.scope')} />
       <RadioList label={t('exporting.scope')} options={scopeOptions} value={scope} onChange={setScope} />
-      <View style={styles.details}>
+      <View style={styles.details} onLayout={handleDetailsLayout}>
         {scope === 'range' && <DateRangeFields texts={dateTexts} onChange={setDateTexts} />}
         {qsoCount === 0 && (
           <Notice
