@@ -12,9 +12,11 @@ export function createRecordTable({ tableName, fieldNames, booleanFields = [], j
 
   // The rows are bound as one JSON array, so one statement writes any number of them.
   // `->>` converts a JSON boolean to 0 or 1 and a JSON object to its text.
+  // Without the materialized JSONB, SQLite would serialize and parse each row again for every column.
   const upsertSql = `
+    WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?2))
     INSERT INTO ${tableName} (${columnNames.join(', ')}, isPending)
-    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')}, ? FROM json_each(?) WHERE true
+    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')}, ?1 FROM records WHERE true
     ON CONFLICT (id) DO UPDATE SET ${updatedColumnNames.map((name) => `${name} = excluded.${name}`).join(', ')}`
 
   function encodeRecord(record) {
