@@ -25,6 +25,7 @@ function parseCookies(headers) {
  */
 export function createJarlClient({ url, userAgent }) {
   let lastSession = null
+  let pendingFormPage = null
 
   async function fetchPage({ method, body, cookies = {} }, { signal, waitForSlot }) {
     const cookieHeader = Object.values(cookies).join('; ')
@@ -37,6 +38,15 @@ export function createJarlClient({ url, userAgent }) {
       expiresAtMs: Date.now() + SESSION_MAX_IDLE_MS
     }
     return { html: response.text, session }
+  }
+
+  /** Fetches the empty form. Concurrent searches share that request. */
+  async function openSession(requestContext) {
+    pendingFormPage ??= fetchPage({ method: 'GET' }, requestContext).finally(() => (pendingFormPage = null))
+    const { session } = await pendingFormPage
+    // Until a search succeeds again, a changed page costs two requests per lookup, not three.
+    lastSession = null
+    return session
   }
 
   async function submitSearch(callsign, { hiddenFields, cookies }, requestContext) {
@@ -57,10 +67,7 @@ export function createJarlClient({ url, userAgent }) {
         if (!(error instanceof UpstreamError) || error.isRefusal) throw error
       }
     }
-    const { session } = await fetchPage({ method: 'GET' }, requestContext)
-    // Until a search succeeds again, a changed page costs two requests per lookup, not three.
-    lastSession = null
-    return submitSearch(callsign, session, requestContext)
+    return submitSearch(callsign, await openSession(requestContext), requestContext)
   }
 
   return { fetchRecord }

@@ -1,6 +1,7 @@
 import { createFakeLicense } from '../../test/lookup/fakeStations.js'
 import { requestLookup, setUpLookupServer } from '../../test/lookup/setUpLookupServer.js'
 import { waitUntil } from '../../test/server/waitUntil.js'
+import { createJarlClient } from './createJarlClient.js'
 
 const FAULTS = ['forbidden', 'rateLimited', 'serverError', 'changedPage']
 
@@ -138,6 +139,12 @@ describe('JARL', () => {
     await establishSession()
     await getResult('JA1ABC')
     expect(listJarlMethods()).toEqual(['POST'])
+  })
+
+  it('serves its form once for concurrent searches', async () => {
+    const client = createJarlClient({ url: server.jarl.url, userAgent: 'YamabikoLog' })
+    await Promise.all(['JA1ABC', 'JA3QRG'].map((callsign) => client.fetchRecord(callsign, { waitForSlot() {} })))
+    expect(listJarlMethods()).toEqual(['GET', 'POST', 'POST'])
   })
 
   it('is asked again with a new form after its session expired', async () => {
