@@ -16,7 +16,7 @@ import { createZlogReader } from './zlog/createZlogReader.js'
 export const IMPORT_FORMATS = ['hamlog-csv', 'zlog-csv', 'generic-csv', 'adif']
 
 // One step decodes this many bytes, or converts rows of this many characters.
-const STEP_SIZE = 32 * 1024
+export const STEP_SIZE = 32 * 1024
 const MAX_ROWS_PER_STEP = 200
 const TOKENIZING_PROGRESS_SHARE = 0.4
 
@@ -47,8 +47,11 @@ function replacePadding(text) {
   return text.includes('\0') || text.includes('\x1a') ? text.replaceAll('\0', ' ').replaceAll('\x1a', ' ') : text
 }
 
-/** Decodes `buffer` in steps and splits it into `records`, each with its `line` and `sourceLength`. */
-async function tokenizeLog(buffer, encoding, options, reportProgress) {
+/**
+ * Detects the `layout` of the file. `tokenizeInSteps` decodes it and passes `onRecords` the records of each step,
+ * each with its `line` and `sourceLength`.
+ */
+function openLog(buffer, encoding, options) {
   const decoder = iconv.getDecoder(encoding)
   const decodeStep = (offset) => replacePadding(decoder.write(buffer.slice(offset, offset + STEP_SIZE)))
 
@@ -56,48 +59,73 @@ async function tokenizeLog(buffer, encoding, options, reportProgress) {
   const layout = detectLayout(headText, options.format)
   if (!layout) throw createLayoutRefusal(headText, options)
 
-  const tokenizer = layout.format === 'adif' ? createAdifTokenizer(encoding) : createCsvTokenizer(layout)
-  tokenizer.writeText(headText)
-  for (let offset = STEP_SIZE; offset < buffer.length; offset += STEP_SIZE) {
-    checkRowCount(tokenizer.records.length)
-    await reportProgress((TOKENIZING_PROGRESS_SHARE * offset) / buffer.length)
-    tokenizer.writeText(decodeStep(offset))
+  async function tokenizeInSteps(onRecords, reportProgress) {
+    const tokenizer = layout.format === 'adif' ? createAdifTokenizer(encoding) : createCsvTokenizer(layout)
+    let recordCount = 0
+    for (let offset = 0; offset < buffer.length; offset += STEP_SIZE) {
+      await reportProgress(offset / buffer.length)
+      const text = offset === 0 ? headText : decodeStep(offset)
+      if (offset + STEP_SIZE < buffer.length) tokenizer.writeText(text)
+      else tokenizer.writeLastText(text + (decoder.end() ?? ''))
+      recordCount += tokenizer.records.length
+      checkRowCount(recordCount)
+      onRecords(tokenizer.records.splice(0))
+    }
+    if (recordCount === 0) throw createNoContactsRefusal()
   }
-  tokenizer.writeLastText(decoder.end() ?? '')
-  checkRowCount(tokenizer.records.length)
-  return { layout, records: tokenizer.records }
+
+  return { layout, tokenizeInSteps }
 }
 
-function createRecordReader({ format, headers }, records, options) {
-  if (format === 'adif') return { readRecord: readAdifRecord, exportFormat: 'adif' }
+function convertRecord(record, readRecord, { rows, failures }) {
+  try {
+    checkSourceLength(record.sourceLength)
+    const { qso, radioName = null, antennaName = null, identity = null } = readRecord(record)
+    const row = { line: record.line, qso, radioName, antennaName, identity }
+    checkRowSize(row, record.sourceLength)
+    rows.push(row)
+  } catch (error) {
+    if (!(error instanceof RowFailure)) throw error
+    failures.push({ line: record.line, reason: error.reason, value: error.value })
+  }
+}
+
+/** ADIF records are large, so each is converted as soon as it is complete instead of being kept. */
+async function readAdifLog({ tokenizeInSteps }, reportProgress) {
+  const result = { exportFormat: 'adif', table: null, rows: [], failures: [] }
+  await tokenizeInSteps((records) => {
+    for (const record of records) convertRecord(record, readAdifRecord, result)
+  }, reportProgress)
+  return result
+}
+
+function createCsvReader({ format, headers }, records, options) {
   if (format === 'hamlog-csv') return { readRecord: readHamlogRecord, exportFormat: 'hamlog' }
   if (format === 'zlog-csv') return createZlogReader(headers)
   return isBackupHeader(headers) ? createBackupReader(headers) : createGenericReader(headers, records, options)
 }
 
-async function convertRecords(records, readRecord, reportProgress) {
-  const rows = []
-  const failures = []
+/** All rows are split before any is converted, because a late row can decide how a column is read. */
+async function readCsvLog({ layout, tokenizeInSteps }, reportProgress, options) {
+  const records = []
+  await tokenizeInSteps(
+    (stepRecords) => stepRecords.forEach((record) => records.push(record)),
+    (fraction) => reportProgress(TOKENIZING_PROGRESS_SHARE * fraction)
+  )
+  const finishStep = () => reportProgress(TOKENIZING_PROGRESS_SHARE)
+  const reader = await createCsvReader(layout, records, { ...options, finishStep })
+
+  const result = { exportFormat: reader.exportFormat ?? null, table: reader.table ?? null, rows: [], failures: [] }
   let stepLength = 0
   for (let index = 0; index < records.length; index++) {
-    const record = records[index]
     if (stepLength >= STEP_SIZE || index % MAX_ROWS_PER_STEP === 0) {
       await reportProgress(TOKENIZING_PROGRESS_SHARE + ((1 - TOKENIZING_PROGRESS_SHARE) * index) / records.length)
       stepLength = 0
     }
-    stepLength += record.sourceLength
-    try {
-      checkSourceLength(record.sourceLength)
-      const { qso, radioName = null, antennaName = null, identity = null } = readRecord(record)
-      const row = { line: record.line, qso, radioName, antennaName, identity }
-      checkRowSize(row, record.sourceLength)
-      rows.push(row)
-    } catch (error) {
-      if (!(error instanceof RowFailure)) throw error
-      failures.push({ line: record.line, reason: error.reason, value: error.value })
-    }
+    stepLength += records[index].sourceLength
+    convertRecord(records[index], reader.readRecord, result)
   }
-  return { rows, failures }
+  return result
 }
 
 /**
@@ -114,13 +142,9 @@ export async function readLog(bytes, options = {}) {
   checkNotSpreadsheet(buffer)
 
   const encoding = options.encoding ?? (await detectEncoding(bytes, () => reportProgress(0)))
-  const { layout, records } = await tokenizeLog(buffer, encoding, options, reportProgress)
-  if (records.length === 0) throw createNoContactsRefusal()
-
-  const finishStep = () => reportProgress(TOKENIZING_PROGRESS_SHARE)
-  const reader = await createRecordReader(layout, records, { ...options, finishStep })
-  const { rows, failures } = await convertRecords(records, reader.readRecord, reportProgress)
+  const log = openLog(buffer, encoding, options)
+  const readRows = log.layout.format === 'adif' ? readAdifLog : readCsvLog
+  const result = await readRows(log, reportProgress, options)
   await reportProgress(1)
-  const { exportFormat = null, table = null } = reader
-  return { format: layout.format, encoding, exportFormat, table, rows, failures }
+  return { format: log.layout.format, encoding, ...result }
 }

@@ -48,10 +48,9 @@ export function createAdifTokenizer(encoding) {
   let isOwnExport = false
 
   function countLinesBefore(text, endIndex) {
-    while (newlineIndex !== -1 && newlineIndex < endIndex) {
-      line++
-      newlineIndex = text.indexOf(newline, newlineIndex + 1)
-    }
+    let index = newlineIndex
+    for (; index !== -1 && index < endIndex; index = text.indexOf(newline, index + 1)) line++
+    newlineIndex = index
   }
 
   function startRecord(text, index) {
