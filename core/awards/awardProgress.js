@@ -1,4 +1,3 @@
-import { getAreaCredits } from './areaCredits.js'
 import { AWARDS, listAwardEntities, listDeletedEntities } from './awardGroups.js'
 
 export const ENTITY_STATUSES = ['confirmed', 'worked', 'needed']
@@ -15,25 +14,12 @@ export function countStatuses(entities, statusesByKey) {
   return counts
 }
 
-/** A credit has at most one limit, so it applies to some contact exactly if it applies to the first or the last. */
-function appliesToAnyQso({ start, end }, firstTimestamp, lastTimestamp) {
-  return firstTimestamp !== null && (!start || lastTimestamp >= start) && (!end || firstTimestamp < end)
-}
-
-function collectStatuses({ areaSummaries, callAreaSummaries, countrySummaries }) {
+function collectStatuses(matches) {
   const statusesByAward = Object.fromEntries(AWARDS.map((award) => [award, {}]))
-
-  function recordStatus(award, entityKey, isConfirmed) {
-    if (isConfirmed) statusesByAward[award][entityKey] = 'confirmed'
-    else statusesByAward[award][entityKey] ??= 'worked'
-  }
-
-  for (const { entityKey, isConfirmed } of callAreaSummaries) recordStatus('ajd', entityKey, isConfirmed)
-  for (const { entityKey, isConfirmed } of countrySummaries) recordStatus('countries', entityKey, isConfirmed)
-  for (const { areaCode, firstWorkedAt, lastWorkedAt, firstConfirmedAt, lastConfirmedAt } of areaSummaries) {
-    for (const credit of getAreaCredits(areaCode)) {
-      if (!appliesToAnyQso(credit, firstWorkedAt, lastWorkedAt)) continue
-      recordStatus(credit.award, credit.entityKey, appliesToAnyQso(credit, firstConfirmedAt, lastConfirmedAt))
+  for (const { credits, isConfirmed } of matches) {
+    for (const { award, entityKey } of credits) {
+      if (isConfirmed) statusesByAward[award][entityKey] = 'confirmed'
+      else statusesByAward[award][entityKey] ??= 'worked'
     }
   }
   return statusesByAward
@@ -41,12 +27,12 @@ function collectStatuses({ areaSummaries, callAreaSummaries, countrySummaries })
 
 /**
  * Returns `{ statusesByKey, counts, deletedCounts }` for each of `AWARDS`. `counts` excludes deleted entities.
- * `logSummary` has one row per distinct value in the log: `callAreaSummaries` and `countrySummaries` with
- * `isConfirmed`, and `areaSummaries` with the times of the first and last contact and confirmed contact.
+ * Each of `matches` is `{ credits, isConfirmed }`: the `{ award, entityKey }` pairs that some contacts count for,
+ * and whether any of those contacts has a card.
  */
-export function calculateAwardProgress(logSummary) {
+export function calculateAwardProgress(matches) {
   const progressByAward = {}
-  for (const [award, statusesByKey] of Object.entries(collectStatuses(logSummary))) {
+  for (const [award, statusesByKey] of Object.entries(collectStatuses(matches))) {
     progressByAward[award] = {
       statusesByKey,
       counts: countStatuses(listAwardEntities(award), statusesByKey),

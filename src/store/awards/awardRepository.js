@@ -9,38 +9,69 @@ const KEY_COLUMNS_BY_AWARD = {
   ajd: { indexName: 'qsosByCallArea', columnName: 'callArea' },
   countries: { indexName: 'qsosByCountry', columnName: 'country' }
 }
+const AREA_CODE_COLUMN = { indexName: 'qsosByAreaCode', columnName: 'theirAreaCode' }
+// An upper bound for timestamps and town letters.
+const LAST_ASCII_CHARACTER = '~'
 
 function createFilterConditions({ band, mode }) {
   return [band && ['band = ?', band], mode && ['mode = ?', mode]].filter(Boolean)
 }
 
-/** Returns `{ entityKey, isConfirmed }` for each worked entity. Unlike GROUP BY, EXISTS stops at the first match. */
-function summarizeEntities(executor, award, { band = null, mode = null }) {
-  const { indexName, columnName } = KEY_COLUMNS_BY_AWARD[award]
+/** Returns the log's distinct area codes that start with `prefix`. It seeks from code to code; DISTINCT would scan. */
+async function listLoggedAreaCodes(executor, prefix) {
+  const firstCodeSql = 'SELECT min(theirAreaCode) FROM qsos INDEXED BY qsosByAreaCode WHERE deleted = 0'
+  const rows = await executor.query(
+    `WITH RECURSIVE codes (areaCode) AS (
+      ${firstCodeSql} AND theirAreaCode >= ?1
+      UNION ALL
+      SELECT (${firstCodeSql} AND theirAreaCode > areaCode) FROM codes WHERE areaCode < ?2
+    )
+    SELECT areaCode FROM codes WHERE areaCode < ?2`,
+    [prefix, prefix + LAST_ASCII_CHARACTER]
+  )
+  return rows.map(({ areaCode }) => areaCode)
+}
+
+/**
+ * Returns the `probes` that some contact matches, as `{ credits, isConfirmed }`. A probe is
+ * `{ value, start, end, credits }`: a value of the indexed column, a period, and what such a contact counts for.
+ * Unlike GROUP BY, EXISTS stops at the first match.
+ */
+async function runProbes(executor, { indexName, columnName }, probes, { band = null, mode = null }) {
   const contactsSql = `
     SELECT 1 FROM qsos INDEXED BY ${indexName}
-    WHERE deleted = 0 AND ${columnName} = entity.value AND (?2 IS NULL OR band = ?2) AND (?3 IS NULL OR mode = ?3)`
-  return executor.query(
-    `SELECT entity.value AS entityKey, EXISTS (${contactsSql} AND qslRcvd) AS isConfirmed
-    FROM json_each(?1) AS entity WHERE EXISTS (${contactsSql})`,
-    [JSON.stringify(listAwardEntities(award).map(({ key }) => key)), band, mode]
+    WHERE deleted = 0 AND ${columnName} = probe.value ->> 0
+      AND datetimeUtc >= probe.value ->> 1 AND datetimeUtc < probe.value ->> 2
+      AND (?2 IS NULL OR band = ?2) AND (?3 IS NULL OR mode = ?3)`
+  const probeValues = probes.map(({ value, start, end }) => [value, start ?? '', end ?? LAST_ASCII_CHARACTER])
+  const rows = await executor.query(
+    `SELECT probe.key AS probeIndex, EXISTS (${contactsSql} AND qslRcvd) AS isConfirmed
+    FROM json_each(?1) AS probe WHERE EXISTS (${contactsSql})`,
+    [JSON.stringify(probeValues), band, mode]
   )
+  return rows.map(({ probeIndex, isConfirmed }) => ({ credits: probes[probeIndex].credits, isConfirmed }))
+}
+
+/** Returns one probe for each distinct period among the credits of `areaCode`. */
+function createAreaProbes(areaCode) {
+  const probes = []
+  for (const credit of getAreaCredits(areaCode)) {
+    const probe = probes.find(({ start, end }) => start === credit.start && end === credit.end)
+    if (probe) probe.credits.push(credit)
+    else probes.push({ value: areaCode, start: credit.start, end: credit.end, credits: [credit] })
+  }
+  return probes
 }
 
 /** Returns the result of `calculateAwardProgress` for the contacts that match `filter` (optional `band`, `mode`). */
 export async function getAwardProgress(executor, filter) {
-  const areaSummaries = await selectRows(executor, {
-    columns: `
-      theirAreaCode AS areaCode, min(datetimeUtc) AS firstWorkedAt, max(datetimeUtc) AS lastWorkedAt,
-      min(datetimeUtc) FILTER (WHERE qslRcvd) AS firstConfirmedAt,
-      max(datetimeUtc) FILTER (WHERE qslRcvd) AS lastConfirmedAt`,
-    indexName: 'qsosByAreaCode',
-    conditions: [['theirAreaCode IS NOT NULL'], ...createFilterConditions(filter)],
-    suffix: 'GROUP BY theirAreaCode'
-  })
-  const callAreaSummaries = await summarizeEntities(executor, 'ajd', filter)
-  const countrySummaries = await summarizeEntities(executor, 'countries', filter)
-  return calculateAwardProgress({ areaSummaries, callAreaSummaries, countrySummaries })
+  const areaCodes = await listLoggedAreaCodes(executor, '')
+  const matches = await runProbes(executor, AREA_CODE_COLUMN, areaCodes.flatMap(createAreaProbes), filter)
+  for (const [award, keyColumn] of Object.entries(KEY_COLUMNS_BY_AWARD)) {
+    const probes = listAwardEntities(award).map(({ key }) => ({ value: key, credits: [{ award, entityKey: key }] }))
+    matches.push(...(await runProbes(executor, keyColumn, probes, filter)))
+  }
+  return calculateAwardProgress(matches)
 }
 
 /** Returns the names of the bands that have contacts, in order of frequency. */
@@ -56,15 +87,10 @@ async function getEntitySelection(executor, { award, entityKey }) {
     return { indexName, conditions: [[`${columnName} = ?`, entityKey]] }
   }
 
-  // Every area code that counts for an entity starts with the entity's code, and `~` sorts after any town letter.
-  const rows = await selectRows(executor, {
-    columns: 'DISTINCT theirAreaCode AS areaCode',
-    indexName: 'qsosByAreaCode',
-    conditions: [['theirAreaCode BETWEEN ? AND ?', entityKey, `${entityKey}~`]]
-  })
   const areaCodes = []
   const conditions = []
-  for (const { areaCode } of rows) {
+  // Every area code that counts for an entity starts with the entity's code.
+  for (const areaCode of await listLoggedAreaCodes(executor, entityKey)) {
     const credit = getAreaCredits(areaCode).find((candidate) => candidate.entityKey === entityKey)
     if (!credit) continue
     areaCodes.push(areaCode)
@@ -72,7 +98,7 @@ async function getEntitySelection(executor, { award, entityKey }) {
     if (credit.end) conditions.push(['(theirAreaCode <> ? OR datetimeUtc < ?)', areaCode, credit.end])
   }
   conditions.push(['theirAreaCode IN (SELECT value FROM json_each(?))', JSON.stringify(areaCodes)])
-  return { indexName: 'qsosByAreaCode', conditions }
+  return { indexName: AREA_CODE_COLUMN.indexName, conditions }
 }
 
 /** Returns a page of the contacts that count for `entityKey` of `award` and match `filter`. */
