@@ -3,7 +3,7 @@ import { MAX_CALLSIGN_LENGTH, normalizeCallsign } from '@yamabiko/core'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ASCII_INPUT_PROPS, EmptyState, Screen, SearchField } from '../../ui/index.js'
+import { ASCII_INPUT_PROPS, EmptyState, Screen, SearchField, useSnackbar } from '../../ui/index.js'
 import { CheckInResults } from './CheckInResults.jsx'
 import { useBackButton } from './useBackButton.js'
 import { useCardAction } from './useCardAction.js'
@@ -12,11 +12,18 @@ import { useCardAction } from './useCardAction.js'
 export function CheckInView({ onClose }) {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const showSnackbar = useSnackbar()
   const applyAction = useCardAction()
   const [searchText, setSearchText] = useState('')
   const inputRef = useRef(null)
   const callsignPart = normalizeCallsign(searchText)
   useBackButton(true, onClose)
+
+  function changeSearchText(text) {
+    // With the keyboard open, the previous card's snackbar would cover the results.
+    showSnackbar(null)
+    setSearchText(text)
+  }
 
   function resetSearch() {
     setSearchText('')
@@ -39,7 +46,7 @@ export function CheckInView({ onClose }) {
       textVariant="monoStrong"
       maxLength={MAX_CALLSIGN_LENGTH}
       value={searchText}
-      onChangeText={setSearchText}
+      onChangeText={changeSearchText}
     />
   )
 

@@ -69,6 +69,14 @@ export async function showEmptySegments({ openApp, captureState }) {
   }
 }
 
+export async function showReadFailure({ openApp, captureState }) {
+  const { callService, openSegment, waitForText } = await openQslTab(openApp, { qsos: QSOS })
+  await callService('database', 'setFault', 'read')
+  await openSegment('sent')
+  await waitForText('common.readErrorTitle')
+  await captureState('read-failure')
+}
+
 export async function showCheckIn({ openApp, captureState }) {
   const { page, pressButton, t, waitForText } = await openQslTab(openApp, { qsos: QSOS })
   await pressButton(t('qsl.checkIn.open'))
