@@ -1,4 +1,4 @@
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
 
 import { completeDraft } from '../src/store/entry/entrySlice.js'
 import { qsoTable } from '../src/store/qsos/qsoRepository.js'
@@ -8,7 +8,7 @@ import { renderApp } from './renderApp.jsx'
 export const getField = (label) => screen.getByLabelText(label)
 
 export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }))
+  await userEvent.press(await screen.findByRole('button', { name }))
 }
 
 /** Focuses the field with `label` and replaces its text. */

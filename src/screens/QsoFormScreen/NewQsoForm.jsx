@@ -56,6 +56,7 @@ export function NewQsoForm({ presets, requestedCallsign }) {
   const { saveAndClose, discardDialog } = useFormExit(saveContact, () => store.dispatch(discardDraft()))
 
   function reopenUndoneContact() {
+    setLastSaved({ ...lastSaved, isUndone: true })
     if (hasFormChanges(formStore.getState().form)) return
     formStore.dispatch(replaceForm(pinFormTime(lastSaved.form, Date.parse(lastSaved.qso.datetimeUtc))))
   }
@@ -66,7 +67,9 @@ export function NewQsoForm({ presets, requestedCallsign }) {
   }
 
   function renderStatus() {
-    if (lastSaved) return <SavedStatus key={lastSaved.qso.id} qso={lastSaved.qso} onUndo={reopenUndoneContact} />
+    // Beside a failed write, the previous contact's confirmation would read as this one's.
+    if (errorMessage) return null
+    if (lastSaved) return <SavedStatus key={lastSaved.qso.id} {...lastSaved} onUndo={reopenUndoneContact} />
     return resumedDraft && <StatusLine icon="history" message={t('entry.draft.restored')} />
   }
 

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { createTestForm, typeValues } from '../../../test/createTestForm.js'
+import { renderApp } from '../../../test/renderApp.jsx'
 import { enterText, getField, pressButton, renderEditForm, renderNewForm } from '../../../test/renderQsoForm.js'
+import { updateDraft } from '../../store/entry/entrySlice.js'
 import { qsoApi } from '../../store/qsos/qsoApi.js'
 import { updateDisplaySettings } from '../../store/settings/settingsSlice.js'
 
@@ -172,6 +175,24 @@ describe('Close', () => {
     await pressButton(/^Add/)
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('')
+  })
+})
+
+describe('an unfinished contact, when Lookup starts one with another callsign', () => {
+  it.each([
+    ['Keep editing', 'JE3QRM'],
+    ['Discard', 'VK2QRB']
+  ])('%s leaves %s in the form', async (buttonName, expectedCallsign) => {
+    const form = typeValues(createTestForm(), { callsign: 'JE3QRM' })
+    await renderApp({ actions: [updateDraft({ form, nowMs: Date.now() })] })
+    fireEvent.press(screen.getByRole('tab', { name: 'Lookup' }))
+    fireEvent.changeText(await screen.findByRole('searchbox'), 'VK2QRB')
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing')
+    await pressButton('New QSO with this callsign')
+
+    await pressButton(buttonName)
+
+    expect(getField('Callsign')).toHaveDisplayValue(expectedCallsign)
   })
 })
 

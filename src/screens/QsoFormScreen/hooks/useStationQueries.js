@@ -15,6 +15,10 @@ export function useStationHistoryQuery(callsign) {
   return useGetStationHistoryQuery({ ...useHistoryOptions(), callsign })
 }
 
+function addsToText({ callsign, name, theirQth, theirAreaCode }, text) {
+  return callsign === text ? Boolean(name || theirQth || theirAreaCode) : callsign.includes(text)
+}
+
 /** Returns the stations that match the callsign while it is being typed. There are none once one has been picked. */
 export function useSuggestions() {
   const text = useCallsign()
@@ -26,5 +30,5 @@ export function useSuggestions() {
   const isSearching = isTyping && text.length >= MIN_FRAGMENT_LENGTH && text.length <= MAX_CALLSIGN_LENGTH
   const { data: suggestions = [] } = useSuggestStationsQuery(isSearching ? { ...historyOptions, text } : skipToken)
   // Until the query for `text` ends, `data` holds the result for the previous text.
-  return isSearching ? suggestions.filter((suggestion) => suggestion.callsign.includes(text)) : []
+  return isSearching ? suggestions.filter((suggestion) => addsToText(suggestion, text)) : []
 }

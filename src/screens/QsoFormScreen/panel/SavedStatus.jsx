@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, View } from 'react-native'
 
@@ -28,20 +28,17 @@ export function StatusLine({ icon, iconColor, message, children }) {
 }
 
 /** Reports the contact that was just stored, with the count for its day. Undo deletes it, then calls `onUndo`. */
-export function SavedStatus({ qso, onUndo }) {
+export function SavedStatus({ qso, isUndone, onUndo }) {
   const { t } = useTranslation()
   const { timeZone, getDate, getToday, formatShortDate } = useFormatters()
   const [setQsoDeleted] = useWrite(qsoApi.endpoints.setQsoDeleted)
-  const [isUndone, setIsUndone] = useState(false)
   const date = getDate(qso.datetimeUtc)
   const { data: count } = useCountDayQsosQuery({ date, timeZone })
   const { callsign } = qso
 
   async function undoSave() {
     const { isSaved } = await setQsoDeleted({ id: qso.id, deleted: true })
-    if (!isSaved) return
-    setIsUndone(true)
-    onUndo()
+    if (isSaved) onUndo()
   }
 
   if (isUndone) return <StatusLine icon="undo" message={t('entry.saved.undone', { callsign })} />
