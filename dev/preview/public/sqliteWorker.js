@@ -42,6 +42,8 @@ const OPERATIONS = {
     connection = new pool.OpfsSAHPoolDb('/yamabiko.sqlite')
     // Without shared memory, SQLite supports WAL only in this mode.
     connection.exec('PRAGMA locking_mode = EXCLUSIVE')
+    // Each file access is slow in a browser, so larger pages shorten a bulk write.
+    connection.exec('PRAGMA page_size = 32768')
   },
   execute: (sql, parameters) => executeSql(sqlite3, connection, sql, parameters),
   async deleteFiles() {
