@@ -100,6 +100,14 @@ describe('addRowsWithDifferentMode', () => {
     expect(getCounts(updatedReport)).toEqual({ added: 1, skipped: 1, failed: 0 })
     expect((await listQsos()).map((qso) => qso.mode)).toEqual(['CW', 'SSB'])
   })
+
+  it('is not offered again for a row that it has added', async () => {
+    const { store, importFile } = await openTransferStore()
+    const text = createHamlogText([{}, { mode: 'SSB' }])
+    await store.dispatch(addRowsWithDifferentMode(await importFile(text)))
+    const { skippedRows } = await importFile(text)
+    expect(skippedRows.map((row) => row.hasDifferentMode)).toEqual([false, false])
+  })
 })
 
 describe('undoImport', () => {
