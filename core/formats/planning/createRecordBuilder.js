@@ -1,4 +1,4 @@
-import { createRecord, reviseRecord } from '../../records.js'
+import { attachIdentity, createRecord, reviseRecord } from '../../records.js'
 import { normalizeSearchText } from '../../text.js'
 
 /** Returns the number of `rows` whose card would join the To send list. */
@@ -38,7 +38,7 @@ export function createRecordBuilder({ presets = [], queueUnsentCards = true, now
   /** A backup keeps its `updatedAt`, so that restoring it cannot overwrite a later edit on another device. */
   function restoreRecord({ qso, identity, deletedAt }) {
     const updatedAt = identity.updatedAt && identity.updatedAt < timestamp ? identity.updatedAt : timestamp
-    const record = { ...qso, id: identity.id, createdAt: identity.createdAt ?? timestamp, updatedAt, deleted: false }
+    const record = attachIdentity(qso, { id: identity.id, createdAt: identity.createdAt ?? timestamp, updatedAt })
     return deletedAt ? reviseRecord({ ...record, updatedAt: deletedAt }, {}, nowMs) : record
   }
 
