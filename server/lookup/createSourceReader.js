@@ -16,6 +16,7 @@ const LEASE_POLL_INTERVAL_MS = 100
  * A `lookup` parameter is `{ source, callsign, maxAgeMs }`.
  */
 export function createSourceReader({ pool, settings, log, clients }) {
+  const readCachedAnswers = repository.createCacheReader(pool)
   const pendingAnswersByKey = new Map()
 
   async function waitForSlot(source, signal) {
@@ -42,7 +43,7 @@ export function createSourceReader({ pool, settings, log, clients }) {
   }
 
   async function readCachedAnswer(lookup) {
-    const answers = await repository.readCachedAnswers(pool, lookup)
+    const answers = await readCachedAnswers(lookup)
     return answers[lookup.source]
   }
 
@@ -90,7 +91,7 @@ export function createSourceReader({ pool, settings, log, clients }) {
 
   /** Returns each source's `{ status, record, fetchedAt }`, from the cache if it is at most `maxAgeMs` old. */
   async function readSources(callsign, maxAgeMs) {
-    const cachedAnswers = await repository.readCachedAnswers(pool, { callsign, maxAgeMs })
+    const cachedAnswers = await readCachedAnswers({ callsign, maxAgeMs })
     function getAnswer(source) {
       if (!clients[source]) return { status: 'disabled' }
       return cachedAnswers[source] ?? fetchAnswerOnce({ source, callsign, maxAgeMs })

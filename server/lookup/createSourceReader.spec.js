@@ -3,7 +3,7 @@ import { HOUR_MS } from '@yamabiko/core'
 import { requestLookup, setUpLookupServer } from '../../test/lookup/setUpLookupServer.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
 import { waitUntil } from '../../test/server/waitUntil.js'
-import { reserveRequestSlot } from './lookupRepository.js'
+import { createCacheReader, reserveRequestSlot } from './lookupRepository.js'
 
 const server = setUpLookupServer()
 
@@ -38,6 +38,18 @@ describe('cache', () => {
   it('returns the same result as the sources did', async () => {
     const firstResponse = await requestLookup(server, 'JA1QR')
     expect(await requestLookup(server, 'JA1QR')).toEqual(firstResponse)
+  })
+
+  it('gives each read in a batch the answers for its own callsign', async () => {
+    await requestLookup(server, 'JA1ABC')
+    await requestLookup(server, 'JA3QRG')
+    const readCachedAnswers = createCacheReader(server.pool)
+
+    const results = await Promise.all(
+      ['JA3QRG', 'JA8QRD', 'JA1ABC'].map((callsign) => readCachedAnswers({ callsign, maxAgeMs: HOUR_MS }))
+    )
+
+    expect(results.map(({ mic }) => mic?.record[0].areaCode)).toEqual(['250101', undefined, '100101'])
   })
 
   it('does not store a failure', async () => {

@@ -1,17 +1,37 @@
+import DataLoader from 'dataloader'
+
 const MILLISECOND_SQL = "interval '1 millisecond'"
+const MAX_BATCH_SIZE = 16
 
 function convertRowToAnswer(row) {
   return { status: row.record ? 'found' : 'notFound', record: row.record, fetchedAt: row.fetched_at.toISOString() }
 }
 
-/** Returns the answers for `callsign` that are at most `maxAgeMs` old, keyed by source. */
-export async function readCachedAnswers(pool, { callsign, maxAgeMs }) {
+/** Returns the list of cache rows for each of `callsigns`. */
+async function selectCacheRows(pool, callsigns) {
   const { rows } = await pool.query(
-    `SELECT source, record, fetched_at FROM lookup_cache
-     WHERE callsign = $1 AND fetched_at > now() - $2 * ${MILLISECOND_SQL}`,
-    [callsign, maxAgeMs]
+    `SELECT callsign, source, record, fetched_at, extract(epoch FROM now() - fetched_at)::float8 * 1000 AS age_ms
+     FROM lookup_cache WHERE callsign = ANY ($1)`,
+    [callsigns]
   )
-  return Object.fromEntries(rows.map((row) => [row.source, convertRowToAnswer(row)]))
+  return callsigns.map((callsign) => rows.filter((row) => row.callsign === callsign))
+}
+
+/**
+ * Returns `readCachedAnswers({ callsign, maxAgeMs })`, which resolves to the answers keyed by source. Reads in the
+ * same turn of the event loop share one query, because the round trip is the largest cost of a cached lookup.
+ */
+export function createCacheReader(pool) {
+  const loader = new DataLoader((callsigns) => selectCacheRows(pool, callsigns), {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch)
+  })
+  return async function readCachedAnswers({ callsign, maxAgeMs }) {
+    const rows = await loader.load(callsign)
+    const freshRows = rows.filter((row) => row.age_ms < maxAgeMs)
+    return Object.fromEntries(freshRows.map((row) => [row.source, convertRowToAnswer(row)]))
+  }
 }
 
 /** Stores the source's `record`, which is null for an unknown callsign, and returns it as an answer. */
