@@ -169,6 +169,13 @@ describe('GET /sync/pull', () => {
     expect((await otherClient.pullPage((await pullPage()).cursor)).status).toBe(409)
   })
 
+  test('answers 409 to a cursor beyond the revision of a restored account', async () => {
+    await pushQsos(qso)
+    const { cursor } = await pullPage()
+    await server.pool.query('UPDATE accounts SET revision = 0 WHERE id = $1', [client.session.accountId])
+    expect((await client.pullPage(cursor)).status).toBe(409)
+  })
+
   test('answers 409 to a cursor from before resetSyncEpochs.js ran', async () => {
     const { cursor } = await pullPage()
     const scriptPath = fileURLToPath(new URL('resetSyncEpochs.js', import.meta.url))
