@@ -15,7 +15,7 @@ export function createKillableDatabase(sqlite3) {
     async execute(sql, parameters) {
       if (remainingStatementCount === 0) throw new Error('The process was killed')
       remainingStatementCount -= 1
-      return executeSql(connection, sql, parameters)
+      return executeSql(sqlite3, connection, sql, parameters)
     },
     killAfter(statementCount) {
       remainingStatementCount = statementCount

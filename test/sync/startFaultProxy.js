@@ -34,7 +34,8 @@ export async function startFaultProxy(server) {
   })
   // Closing an idle connection could race with its reuse and fail a request that the test expects to succeed.
   httpServer.keepAliveTimeout = 0
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening')
+  // `unref` lets Jest exit if a test's set-up fails before it can close the proxy.
+  await once(httpServer.listen(0, '127.0.0.1').unref(), 'listening')
 
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
