@@ -36,7 +36,9 @@ export function MailControls({ services }) {
             {new Date(receivedAt).toLocaleTimeString()} {to}
           </summary>
           <strong>{subject}</strong>
-          <p>{text}</p>
+          {text.split('\n\n').map((paragraph) => (
+            <p key={paragraph}>{paragraph}</p>
+          ))}
         </details>
       ))}
     </fieldset>
