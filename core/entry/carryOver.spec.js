@@ -92,3 +92,28 @@ describe('copying from paper', () => {
     expect(getNextValues(PAPER_VALUES, { timeZone: 'JST' })).toMatchObject({ date: '', time: '' })
   })
 })
+
+describe('copying from paper across midnight', () => {
+  const { form, carryOver } = openNextForm(typeValues(createTestForm(), { date: '20261231', time: '2358' }))
+
+  test('a time just after midnight advances the date', () => {
+    expect(typeValues(form, { time: '0003' }).values.date).toBe('2027-01-01')
+  })
+
+  test.each(['2', '235', '2359', '2340'])('the time %s keeps the date', (time) => {
+    expect(typeValues(form, { time }).values.date).toBe('20261231')
+  })
+
+  test('correcting the time restores the date', () => {
+    expect(typeValues(typeValues(form, { time: '0003' }), { time: '2359' }).values.date).toBe('20261231')
+  })
+
+  test('a date typed for this contact does not advance', () => {
+    expect(typeValues(form, { date: '20270101', time: '0003' }).values.date).toBe('20270101')
+  })
+
+  test('the advanced date stays for the next contact', () => {
+    const next = openNextForm(typeValues(form, { time: '0003' }), { previousCarryOver: carryOver })
+    expect(typeValues(next.form, { time: '0010' }).values.date).toBe('2027-01-01')
+  })
+})

@@ -2,6 +2,7 @@ import { normalizeCallsign } from '../callsigns.js'
 import { getBaseCallsign, isPortableCallsign } from '../countries/index.js'
 import { isApproximatePosition } from '../geo/positions.js'
 import { findMunicipality } from '../municipalities/index.js'
+import { changeTime } from './formTime.js'
 import { formatValues, isBlank, isTyped, LOCATION_FIELDS_BY_SIDE, pickFields, setValues } from './qsoForm.js'
 
 /** Returns the area code of the municipality that `qth` names, or ''. */
@@ -9,12 +10,22 @@ export function deriveAreaCode(qth) {
   return (qth && findMunicipality(qth)?.areaCode) || ''
 }
 
+function isSameMunicipality(qth, otherQth) {
+  const municipality = findMunicipality(qth)
+  return municipality !== null && municipality === findMunicipality(otherQth)
+}
+
 function changeQth(form, { qth, areaCode, grid, lat, lon }, text) {
+  // Adding the name of a summit or a street to an address does not move the station.
+  if (!isBlank(form, areaCode) && isSameMunicipality(text, form.values[qth])) return setValues(form, { [qth]: text })
+
   const isInitialQth = text === form.initialValues[qth]
+  const getRestoredText = (fieldName) => (isInitialQth ? form.initialValues[fieldName] : '')
   const derivedValues = {
     ...(isInitialQth ? pickFields(form.initialValues, [lat, lon]) : { [lat]: null, [lon]: null }),
-    ...(form.sources[grid] && { [grid]: isInitialQth ? form.initialValues[grid] : '' }),
-    ...(!isTyped(form, areaCode) && { [areaCode]: deriveAreaCode(text) })
+    ...(form.sources[grid] && { [grid]: getRestoredText(grid) }),
+    ...(qth === 'myQth' && form.sources.myAltitudeM && { myAltitudeM: getRestoredText('myAltitudeM') }),
+    ...(!isTyped(form, areaCode) && { [areaCode]: getRestoredText(areaCode) || deriveAreaCode(text) })
   }
   return setValues(setValues(form, derivedValues, 'qth'), { [qth]: text })
 }
@@ -38,10 +49,20 @@ function getSuggestedValues(suggestion, callsign) {
   })
 }
 
+/** A location from a lookup belongs to one base callsign. */
+function revertLookupLocation(form, callsign) {
+  const isSameStation = getBaseCallsign(callsign) === getBaseCallsign(normalizeCallsign(form.values.callsign))
+  if (isSameStation || form.sources.theirQth !== 'fill') return form
+
+  const filledFields = Object.values(LOCATION_FIELDS_BY_SIDE.their).filter((name) => form.sources[name] === 'fill')
+  return setValues(form, pickFields(form.initialValues, filledFields))
+}
+
 function changeCallsign(form, text) {
-  const changedForm = setValues(form, { callsign: text })
+  const callsign = normalizeCallsign(text)
+  const changedForm = setValues(revertLookupLocation(form, callsign), { callsign: text })
   if (!form.suggestion) return changedForm
-  const values = getSuggestedValues(form.suggestion, normalizeCallsign(text))
+  const values = getSuggestedValues(form.suggestion, callsign)
   const suggestedFields = Object.keys(values).filter((fieldName) => form.sources[fieldName] === 'suggestion')
   return setValues(changedForm, pickFields(values, suggestedFields), 'suggestion')
 }
@@ -56,6 +77,7 @@ export function changeField(form, fieldName, value) {
   if (value === form.values[fieldName]) return form
   if (fieldName === 'callsign') return changeCallsign(form, value)
   if (fieldName === 'mode') return changeMode(form, value)
+  if (fieldName === 'time') return changeTime(form, value)
   for (const locationFields of Object.values(LOCATION_FIELDS_BY_SIDE)) {
     if (fieldName === locationFields.qth) return changeQth(form, locationFields, value)
     if (fieldName === locationFields.areaCode || fieldName === locationFields.grid) {

@@ -33,6 +33,35 @@ describe('a typed QTH', () => {
     const form = typeValues(applyFill(createTestForm(), POSITION_FIX), { myQth: NAHA.address })
     expect(form.values).toMatchObject({ myAreaCode: '4701', myGrid: '', myLat: null, myLon: null })
   })
+
+  test('clears the altitude of a location fill', () => {
+    const form = applyFill(createTestForm(), { ...POSITION_FIX, myAltitudeM: 599 })
+    expect(typeValues(form, { myQth: NAHA.address }).values.myAltitudeM).toBe('')
+  })
+
+  test('keeps a typed altitude', () => {
+    expect(createTypedForm({ myAltitudeM: '120', myQth: NAHA.address }).values.myAltitudeM).toBe('120')
+  })
+
+  test('keeps a location fill within the same municipality', () => {
+    const myQth = `${HACHIOJI.address} 高尾山`
+    const form = typeValues(applyFill(createTestForm(), POSITION_FIX), { myQth })
+    expect(form.values).toMatchObject({ ...POSITION_FIX, myQth })
+  })
+})
+
+describe('a location from a lookup', () => {
+  const location = { theirQth: NAHA.address, theirAreaCode: '4701', theirLat: 26.21, theirLon: 127.68 }
+  const filledForm = applyFill(createTypedForm({ callsign: 'jr6qrz' }), location)
+
+  test('is removed for another callsign', () => {
+    const form = typeValues(filledForm, { callsign: 'JR1QRZ' })
+    expect(form.values).toMatchObject({ theirQth: '', theirAreaCode: '', theirLat: null, theirLon: null })
+  })
+
+  test('stays for the same base callsign', () => {
+    expect(typeValues(filledForm, { callsign: 'JR6QRZ/QRP' }).values).toMatchObject(location)
+  })
 })
 
 describe('a typed grid', () => {

@@ -22,6 +22,11 @@ describe('getFormTimestamp of a new contact', () => {
     expect(getFormTimestamp(form, Date.parse('2027-01-09T00:02:00Z'))).toBe('2027-01-08T23:58:00.000Z')
   })
 
+  test('2330 typed three hours after midnight is on the previous day', () => {
+    const form = typeValues(createTestForm(), { time: '2330' })
+    expect(getFormTimestamp(form, Date.parse('2027-01-09T03:00:00Z'))).toBe('2027-01-08T23:30:00.000Z')
+  })
+
   test('an invalid time gives null', () => {
     expect(getFormTimestamp(typeValues(createTestForm(), { time: '2460' }), FORM_NOW_MS)).toBeNull()
   })

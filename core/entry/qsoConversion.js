@@ -2,6 +2,7 @@ import { splitTimestamp } from '../dates.js'
 import { calculateGrid } from '../geo/grids.js'
 import { isApproximatePosition } from '../geo/positions.js'
 import { getDefaultReport, normalizeReport } from '../modes.js'
+import { removeTownLetter } from '../municipalities/areaTable.js'
 import { getQslChanges } from '../qsos/qslStates.js'
 import { getMyLocation } from '../qsos/qsoFields.js'
 import { parseTypedDate } from '../typedDates.js'
@@ -14,7 +15,7 @@ import { createForm, FORM_FIELDS, formatValues, isChanged, LOCATION_FIELDS_BY_SI
 function inferSources(qso) {
   const sources = {}
   for (const { qth, areaCode } of Object.values(LOCATION_FIELDS_BY_SIDE)) {
-    if (qso[areaCode] && qso[areaCode] === deriveAreaCode(qso[qth])) sources[areaCode] = 'qth'
+    if (qso[areaCode] && removeTownLetter(qso[areaCode]) === deriveAreaCode(qso[qth])) sources[areaCode] = 'qth'
   }
   const myLocation = getMyLocation(qso)
   const hasPositionFix = myLocation.lat !== null && !isApproximatePosition(myLocation)
@@ -59,9 +60,13 @@ export function getQsoInput(form, nowMs) {
   }
 }
 
-/** Returns the `editQso` changes of a valid edit form: only the fields whose values were changed. */
+/** Returns the `editQso` changes of a valid edit form: the changed fields, and the position of a changed QTH. */
 export function getQsoChanges(form) {
   const changedFields = FORM_FIELDS.filter((fieldName) => isChanged(form, fieldName))
+  // `editQso` would clear the position that the form kept for a QTH within the same municipality.
+  for (const { qth, lat, lon } of Object.values(LOCATION_FIELDS_BY_SIDE)) {
+    if (isChanged(form, qth) && form.values[lat] !== null) changedFields.push(lat, lon)
+  }
   const datetimeUtc = getFormTimestamp(form)
   return {
     ...addQslMarks(pickFields(parseValues(form.values), changedFields)),

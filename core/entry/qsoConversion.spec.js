@@ -1,5 +1,6 @@
 import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../test/createTestForm.js'
 import { buildQso } from '../qsos/buildQso.js'
+import { editQso } from '../qsos/editQso.js'
 import { getQsoChanges, getQsoInput } from './qsoConversion.js'
 
 function buildTypedQso(values) {
@@ -63,6 +64,25 @@ describe('getQsoChanges', () => {
   test('a stored area code that matches its QTH follows a new QTH', () => {
     const form = createTestEditForm({ theirQth: '東京都八王子市', theirAreaCode: '1002' })
     expect(getQsoChanges(typeValues(form, { theirQth: '沖縄県那覇市' })).theirAreaCode).toBe('4701')
+  })
+
+  describe('a stored area code with a town letter', () => {
+    const form = createTestEditForm({ theirQth: '東京都西多摩郡奥多摩町', theirAreaCode: '10002B' })
+
+    test('follows a new QTH', () => {
+      expect(getQsoChanges(typeValues(form, { theirQth: '沖縄県那覇市' })).theirAreaCode).toBe('4701')
+    })
+
+    test('stays within the same town', () => {
+      const changes = getQsoChanges(typeValues(form, { theirQth: '東京都西多摩郡奥多摩町氷川' }))
+      expect(changes).not.toHaveProperty('theirAreaCode')
+    })
+  })
+
+  test('a stored position fix stays within the same municipality', () => {
+    const form = createTestEditForm({ myQth: '東京都八王子市', myAreaCode: '1002', myLat: 35.6251, myLon: 139.2437 })
+    const changes = getQsoChanges(typeValues(form, { myQth: '東京都八王子市 高尾山' }))
+    expect(editQso(form.editedQso, changes)).toMatchObject({ myLat: 35.6251, myLon: 139.2437 })
   })
 
   test('a stored area code that its QTH does not name stays', () => {
