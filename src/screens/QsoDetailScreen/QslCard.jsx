@@ -56,6 +56,9 @@ export function QslCard({ qso }) {
         ) : (
           <Button variant="outlined" label={t('detail.qsl.markReceived')} onPress={() => applyAction('markReceived')} />
         )}
+        {qso.qslSent === 'no' && qso.qslRoute !== 'none' && (
+          <Button variant="text" label={t('detail.qsl.enqueue')} onPress={() => applyAction('enqueue')} />
+        )}
       </ButtonRow>
     </Card>
   )

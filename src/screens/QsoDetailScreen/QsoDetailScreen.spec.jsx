@@ -35,6 +35,12 @@ test('Mark sent stores today’s date', async () => {
   expect(await database.query('SELECT qslSentDate FROM qsos')).toEqual([{ qslSentDate: getLocalDate() }])
 })
 
+test('a card that was removed from the queue can be queued again', async () => {
+  const { user } = await openDetail({ qslRoute: 'bureau', qslSent: 'no' })
+  await user.press(screen.getByRole('button', { name: 'Add to cards to send' }))
+  expect(await screen.findByText('To send')).toBeOnTheScreen()
+})
+
 test('Undo brings back the date of a cleared mark', async () => {
   const { user } = await openDetail({ qslRcvd: true, qslRcvdDate: '2025-03-01' })
   await user.press(screen.getByRole('button', { name: 'Mark not received' }))
