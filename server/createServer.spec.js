@@ -16,28 +16,28 @@ describe('responses', () => {
     server = await startTestServer({ providers: { mic: { fetchRecord: async () => ({}) } } })
   })
 
-  it('reports health', async () => {
+  test('reports health', async () => {
     expect(await (await fetch(`${server.url}/health`)).json()).toEqual({ status: 'ok' })
   })
 
-  it('gives an unknown route its own error code', async () => {
+  test('gives an unknown route its own error code', async () => {
     expect(await getError('/unknown')).toMatchObject({ status: 404, code: 'routeNotFound' })
   })
 
-  it('rejects a malformed URL', async () => {
+  test('rejects a malformed URL', async () => {
     expect(await getError('/lookup/%zz')).toMatchObject({ status: 400, code: 'invalidRequest' })
   })
 
-  it('rejects malformed JSON', async () => {
+  test('rejects malformed JSON', async () => {
     const options = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{' }
     expect(await getError('/auth/code', options)).toMatchObject({ status: 400, code: 'invalidRequest' })
   })
 
-  it('names the field that failed validation', async () => {
+  test('names the field that failed validation', async () => {
     expect((await getError('/lookup/JA1ABC?refresh=soon')).message).toMatch(/^querystring\.refresh: /)
   })
 
-  it('hides the details of an unexpected error', async () => {
+  test('hides the details of an unexpected error', async () => {
     const error = await getError('/lookup/JA1ABC')
     expect(error).toEqual({ status: 500, code: 'internalError', message: 'Internal server error' })
   })
@@ -57,31 +57,31 @@ describe('rate limits', () => {
     return statuses
   }
 
-  it('counts each client behind a trusted proxy separately', async () => {
+  test('counts each client behind a trusted proxy separately', async () => {
     server = await startLimitedServer()
     expect(await listStatuses('192.0.2.1', '192.0.2.1', '192.0.2.2')).toEqual([200, 429, 200])
   })
 
-  it('uses the address that the proxy appended', async () => {
+  test('uses the address that the proxy appended', async () => {
     server = await startLimitedServer()
     expect(await listStatuses('192.0.2.8, 192.0.2.1', '192.0.2.9, 192.0.2.1')).toEqual([200, 429])
   })
 
-  it('ignores X-Forwarded-For from a peer outside TRUSTED_PROXIES', async () => {
+  test('ignores X-Forwarded-For from a peer outside TRUSTED_PROXIES', async () => {
     server = await startLimitedServer({ TRUSTED_PROXIES: '198.51.100.0/24' })
     expect(await listStatuses('192.0.2.1', '192.0.2.2')).toEqual([200, 429])
   })
 })
 
 describe('logs', () => {
-  it('records the route pattern instead of the URL and headers', async () => {
+  test('records the route pattern instead of the URL and headers', async () => {
     server = await startTestServer()
     await fetch(`${server.url}/lookup/W1AW?lat=35.68`, { headers: { Authorization: 'Bearer secret' } })
     await waitUntil(() => server.logRecords.some((record) => record.req))
     expect(server.logRecords.find((record) => record.req).req).toEqual({ method: 'GET', route: '/lookup/*' })
   })
 
-  it.each([
+  test.each([
     ['an e-mail address', 'taro@example.jp'],
     ['a token', 'Zm9vYmFyLWJhei1xdXV4_0123456789-abcdefghijk'],
     ['a sign-in code', '049173'],

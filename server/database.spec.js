@@ -27,7 +27,7 @@ function setUpProxiedServer() {
 }
 
 describe('migrateDatabase', () => {
-  it('applies a migration once when two processes start together', async () => {
+  test('applies a migration once when two processes start together', async () => {
     const results = await Promise.all([1, 2].map(() => migrateDatabase(testDatabase.databaseUrl)))
     expect(results.flat().filter((name) => name.startsWith('001_'))).toHaveLength(1)
   })
@@ -37,12 +37,12 @@ describe('runTransaction', () => {
   setUpProxiedServer()
   const listNumbers = async () => (await server.pool.query('SELECT value FROM numbers')).rows
 
-  it('commits when the operation resolves', async () => {
+  test('commits when the operation resolves', async () => {
     await runTransaction(server.pool, (client) => client.query('INSERT INTO numbers VALUES (1)'))
     expect(await listNumbers()).toEqual([{ value: 1 }])
   })
 
-  it('rolls back when the operation rejects', async () => {
+  test('rolls back when the operation rejects', async () => {
     const transaction = runTransaction(server.pool, async (client) => {
       await client.query('INSERT INTO numbers VALUES (1)')
       throw new Error('Simulated failure')
@@ -55,20 +55,20 @@ describe('runTransaction', () => {
 describe('when PostgreSQL restarts', () => {
   setUpProxiedServer()
 
-  it('answers 503 while it is down', async () => {
+  test('answers 503 while it is down', async () => {
     await proxy.stopListening()
     const response = await fetch(`${server.url}/lookup/JA1ABC`)
     expect([response.status, (await response.json()).error.code]).toEqual([503, 'databaseUnavailable'])
   })
 
-  it('reconnects when it is back', async () => {
+  test('reconnects when it is back', async () => {
     await proxy.stopListening()
     await waitUntil(() => server.pool.totalCount === 0)
     await proxy.resumeListening()
     expect((await fetch(`${server.url}/health`)).status).toBe(200)
   })
 
-  it('reports a connection that is lost between the statements of a transaction as unavailable', async () => {
+  test('reports a connection that is lost between the statements of a transaction as unavailable', async () => {
     const transaction = runTransaction(server.pool, async (client) => {
       await Promise.all([new Promise((resolve) => client.once('end', resolve)), proxy.stopListening()])
       await client.query('SELECT 1')
@@ -76,7 +76,7 @@ describe('when PostgreSQL restarts', () => {
     expect(await transaction.catch(isDatabaseUnavailable)).toBe(true)
   })
 
-  it('reports a session that is terminated during a statement as unavailable', async () => {
+  test('reports a session that is terminated during a statement as unavailable', async () => {
     const sql = 'SELECT pg_terminate_backend(pg_backend_pid())'
     const transaction = runTransaction(server.pool, (client) => client.query(sql))
     expect(await transaction.catch(isDatabaseUnavailable)).toBe(true)

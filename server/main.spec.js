@@ -31,12 +31,12 @@ async function runMain(overrides) {
 }
 
 describe('the production server', () => {
-  it('refuses to start and lists every faulty setting', async () => {
+  test('refuses to start and lists every faulty setting', async () => {
     expect(await runMain({ DATABASE_URL: '', PORT: 'http', JARL_LOOKUP_ENABLED: '' })).toBe(1)
     expect(output.match(/^ {2}\w+/gm)).toEqual(['  DATABASE_URL', '  PORT', '  JARL_LOOKUP_ENABLED'])
   })
 
-  it('finishes a request in progress on SIGTERM, then exits', async () => {
+  test('finishes a request in progress on SIGTERM, then exits', async () => {
     const { mic } = testServer.standIns.lookup
     const pendingExitCode = runMain()
     await waitUntil(() => LISTENING_PATTERN.test(output))

@@ -3,13 +3,13 @@ import { screen, userEvent } from '@testing-library/react-native'
 import { createScreenServices, mountApp, renderApp } from '../test/renderApp.jsx'
 
 describe('start-up', () => {
-  it('lists the contacts that an earlier launch stored', async () => {
+  test('lists the contacts that an earlier launch stored', async () => {
     await renderApp({ qsos: [{ callsign: 'JA7XYZ' }] })
 
     expect(await screen.findByText('JA7XYZ')).toBeOnTheScreen()
   })
 
-  it('opens the log on retry after the database failed to open', async () => {
+  test('opens the log on retry after the database failed to open', async () => {
     const services = createScreenServices()
     services.database.setFault('open')
     mountApp(services)

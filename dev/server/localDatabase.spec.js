@@ -4,12 +4,12 @@ import { createTestDatabase } from '../../test/server/createTestDatabase.js'
 import { createDatabaseIfMissing, getDevDatabaseUrl, replaceDatabaseName } from './localDatabase.js'
 
 describe('getDevDatabaseUrl', () => {
-  it('prefers DATABASE_URL', () => {
+  test('prefers DATABASE_URL', () => {
     const databaseUrl = 'postgresql://db.example/log'
     expect(getDevDatabaseUrl({ DATABASE_URL: databaseUrl, PGHOST: 'other.example' })).toBe(databaseUrl)
   })
 
-  it('follows the PG variables', () => {
+  test('follows the PG variables', () => {
     const connectionString = getDevDatabaseUrl({ PGHOST: 'db.example', PGUSER: 'taro', PGDATABASE: 'log' })
     const { host, user, database } = new pg.Client({ connectionString })
     expect({ host, user, database }).toEqual({ host: 'db.example', user: 'taro', database: 'log' })
@@ -17,7 +17,7 @@ describe('getDevDatabaseUrl', () => {
 })
 
 describe('replaceDatabaseName', () => {
-  it.each([
+  test.each([
     [
       'postgres://taro:pw@db.example:5433/old?sslmode=require',
       'postgres://taro:pw@db.example:5433/new?sslmode=require'
@@ -30,7 +30,7 @@ describe('replaceDatabaseName', () => {
 })
 
 describe('createDatabaseIfMissing', () => {
-  it('creates the database on the first call only', async () => {
+  test('creates the database on the first call only', async () => {
     const { databaseUrl, dropDatabase } = await createTestDatabase()
     await dropDatabase()
 

@@ -22,7 +22,7 @@ async function getMicStatus(targetServer, callsign) {
 }
 
 describe('cache', () => {
-  it.each([
+  test.each([
     ['JA1ABC', '23 hours', 1],
     ['JA1ABC', '25 hours', 2],
     ['JA2QRM', '23 hours', 1],
@@ -35,12 +35,12 @@ describe('cache', () => {
     expect(server.mic.requests).toHaveLength(expectedCount)
   })
 
-  it('returns the same result as the sources did', async () => {
+  test('returns the same result as the sources did', async () => {
     const firstResponse = await requestLookup(server, 'JA1QR')
     expect(await requestLookup(server, 'JA1QR')).toEqual(firstResponse)
   })
 
-  it('gives each read in a batch the answers for its own callsign', async () => {
+  test('gives each read in a batch the answers for its own callsign', async () => {
     await requestLookup(server, 'JA1ABC')
     await requestLookup(server, 'JA3QRG')
     const readCachedAnswers = createCacheReader(server.pool)
@@ -52,19 +52,19 @@ describe('cache', () => {
     expect(results.map(({ mic }) => mic?.record[0].areaCode)).toEqual(['250101', undefined, '100101'])
   })
 
-  it('does not store a failure', async () => {
+  test('does not store a failure', async () => {
     await requestLookup(server, 'JA4QRN')
     server.setStation({ callsign: 'JA4QRN', micFault: null })
     expect(await getMicStatus(server, 'JA4QRN')).toBe('found')
   })
 
-  it('stores the answer of one source although the other failed', async () => {
+  test('stores the answer of one source although the other failed', async () => {
     await requestLookup(server, 'JA5QRL')
     await requestLookup(server, 'JA5QRL')
     expect(server.mic.requests).toHaveLength(1)
   })
 
-  it('deletes expired answers in the cleanup task, which also runs at start-up', async () => {
+  test('deletes expired answers in the cleanup task, which also runs at start-up', async () => {
     await requestLookup(server, 'JA1ABC')
     await setCacheAge('25 hours')
     await requestLookup(server, 'JA3QRG')
@@ -81,7 +81,7 @@ describe('coalescing', () => {
   const secondServer = setUpSecondServer()
   const countMicRequests = () => server.mic.requests.length + secondServer.mic.requests.length
 
-  it('makes one upstream request for concurrent lookups on two servers', async () => {
+  test('makes one upstream request for concurrent lookups on two servers', async () => {
     const resumeFunctions = [server.mic.pauseResponses(), secondServer.mic.pauseResponses()]
     const targets = [server, secondServer, server, secondServer, server, secondServer]
     const pendingStatuses = Promise.all(targets.map((target) => getMicStatus(target, 'JA1ABC')))
@@ -92,7 +92,7 @@ describe('coalescing', () => {
     expect(countMicRequests()).toBe(1)
   })
 
-  it('takes over the expired lease of a stopped process', async () => {
+  test('takes over the expired lease of a stopped process', async () => {
     await server.pool.query("INSERT INTO lookup_leases VALUES ('JA1ABC', 'mic', now() - interval '1 second')")
     expect(await getMicStatus(server, 'JA1ABC')).toBe('found')
   })
@@ -101,20 +101,20 @@ describe('coalescing', () => {
 describe('pacing', () => {
   const pacedServer = setUpSecondServer({ LOOKUP_REQUEST_INTERVAL_MS: String(HOUR_MS), JARL_LOOKUP_ENABLED: 'false' })
 
-  it('gives concurrent callers consecutive slots up to maxWaitMs', async () => {
+  test('gives concurrent callers consecutive slots up to maxWaitMs', async () => {
     const options = { source: 'mic', intervalMs: HOUR_MS, maxWaitMs: 2.5 * HOUR_MS }
     const waitTimesMs = await Promise.all(Array.from({ length: 6 }, () => reserveRequestSlot(server.pool, options)))
     const slotIndexes = waitTimesMs.filter((waitMs) => waitMs !== null).map((waitMs) => Math.round(waitMs / HOUR_MS))
     expect(slotIndexes.sort()).toEqual([0, 1, 2])
   })
 
-  it('refuses a lookup while the queue is full', async () => {
+  test('refuses a lookup while the queue is full', async () => {
     await requestLookup(pacedServer, 'JA1ABC')
     expect((await requestLookup(pacedServer, 'JA3QRG')).status).toBe(503)
     expect(pacedServer.mic.requests).toHaveLength(1)
   })
 
-  it('answers from the cache while the queue is full', async () => {
+  test('answers from the cache while the queue is full', async () => {
     await requestLookup(pacedServer, 'JA1ABC')
     expect(await getMicStatus(pacedServer, 'JA1ABC')).toBe('found')
   })
@@ -123,13 +123,13 @@ describe('pacing', () => {
 describe('backoff', () => {
   const backoffServer = setUpSecondServer({ LOOKUP_BACKOFF_MS: String(HOUR_MS) })
 
-  it('stops every server from asking a source that refused', async () => {
+  test('stops every server from asking a source that refused', async () => {
     await requestLookup(backoffServer, 'JA4QRN')
     expect(await getMicStatus(server, 'JA1ABC')).toBe('unavailable')
     expect(server.mic.requests).toEqual([])
   })
 
-  it('obeys a Retry-After header that exceeds LOOKUP_BACKOFF_MS', async () => {
+  test('obeys a Retry-After header that exceeds LOOKUP_BACKOFF_MS', async () => {
     server.setStation({ callsign: 'JA4QRN', micFault: 'retryAfter' })
     await requestLookup(server, 'JA4QRN')
     expect(await getMicStatus(server, 'JA1ABC')).toBe('unavailable')

@@ -10,7 +10,7 @@ const getResult = async (path) => (await requestLookup(server, path)).body
 const listJarlMethods = () => server.jarl.requests.map((request) => request.method)
 
 describe('GET /lookup/{callsign}', () => {
-  it('combines the licence and the membership', async () => {
+  test('combines the licence and the membership', async () => {
     expect(await getResult('JA3QRG')).toMatchObject({
       callsign: 'JA3QRG',
       memberStatus: 'member',
@@ -22,38 +22,38 @@ describe('GET /lookup/{callsign}', () => {
     })
   })
 
-  it('adds the area code and coordinates of the address', async () => {
+  test('adds the area code and coordinates of the address', async () => {
     const expectedLocation = { areaCode: '250101', lat: expect.closeTo(34.7, 1), lon: expect.closeTo(135.5, 1) }
     expect(await getResult('JA3QRG')).toMatchObject(expectedLocation)
   })
 
-  it.each(['ja1abc', 'ｊａ１ａｂｃ', 'JA1ABC/7', 'KH6%2FJA1ABC'])('looks up %s as JA1ABC', async (path) => {
+  test.each(['ja1abc', 'ｊａ１ａｂｃ', 'JA1ABC/7', 'KH6%2FJA1ABC'])('looks up %s as JA1ABC', async (path) => {
     expect(await getResult(path)).toMatchObject({ callsign: 'JA1ABC', address: '東京都千代田区' })
   })
 
-  it.each(['', 'J1', 'JA1ABC%20JA3QRG', 'JA1ABC&OF=1', 'JA1ABCDEFGHIJKLM'])('rejects "%s"', async (path) => {
+  test.each(['', 'J1', 'JA1ABC%20JA3QRG', 'JA1ABC&OF=1', 'JA1ABCDEFGHIJKLM'])('rejects "%s"', async (path) => {
     expect(await requestLookup(server, path)).toMatchObject({
       status: 400,
       body: { error: { code: 'invalidRequest' } }
     })
   })
 
-  it('returns 404 if both sources answered and neither knows the callsign', async () => {
+  test('returns 404 if both sources answered and neither knows the callsign', async () => {
     const response = await requestLookup(server, 'JA2QRM')
     expect(response).toMatchObject({ status: 404, body: { error: { code: 'callsignNotFound' } } })
   })
 
-  it('returns a member who has no licence record', async () => {
+  test('returns a member who has no licence record', async () => {
     expect(await getResult('JE1QRJ')).toMatchObject({ memberStatus: 'member', address: null, licenses: [] })
   })
 
-  it.each(['W1AW', 'JA1/W1AW', 'JA1'])('asks no source about %s', async (path) => {
+  test.each(['W1AW', 'JA1/W1AW', 'JA1'])('asks no source about %s', async (path) => {
     const { sources } = await getResult(path)
     expect(sources).toMatchObject({ mic: { status: 'notApplicable' }, jarl: { status: 'notApplicable' } })
     expect([...server.mic.requests, ...server.jarl.requests]).toEqual([])
   })
 
-  it('asks JARL without waiting for MIC', async () => {
+  test('asks JARL without waiting for MIC', async () => {
     const resumeResponses = server.mic.pauseResponses()
     const pendingResult = getResult('JA1ABC')
     await waitUntil(() => listJarlMethods().includes('POST'))
@@ -63,49 +63,49 @@ describe('GET /lookup/{callsign}', () => {
 })
 
 describe('MIC', () => {
-  it('gives no licensee for a masked name', async () => {
+  test('gives no licensee for a masked name', async () => {
     expect((await getResult('JA1ABC')).licensee).toBeNull()
   })
 
-  it('gives the name of a club', async () => {
+  test('gives the name of a club', async () => {
     expect((await getResult('JA1QR')).licensee).toBe('一般社団法人やまびこ山岳移動運用アマチュア無線クラブ')
   })
 
-  it('lists each licence of the callsign and none of a longer callsign', async () => {
+  test('lists each licence of the callsign and none of a longer callsign', async () => {
     expect((await getResult('JA1QR')).licenses).toMatchObject([
       { licenseClass: '1AM', isMobile: true, address: '東京都八王子市' },
       { licenseClass: '3AF', isMobile: false, address: '山梨県南都留郡富士河口湖町' }
     ])
   })
 
-  it('does not report a substring match as the station', async () => {
+  test('does not report a substring match as the station', async () => {
     expect((await requestLookup(server, 'JA1AB')).status).toBe(404)
   })
 
-  it('finds the exact match on a later page', async () => {
+  test('finds the exact match on a later page', async () => {
     server.setStation({ callsign: 'JA6QSA', licenses: Array(500).fill(createFakeLicense()) })
     server.setStation({ callsign: 'JA6QS', licenses: [createFakeLicense({ location: '熊本県八代市' })] })
     expect((await getResult('JA6QS')).licenses).toMatchObject([{ address: '熊本県八代市' }])
   })
 
-  it('stops after the first page if there are more than 1,500 matches', async () => {
+  test('stops after the first page if there are more than 1,500 matches', async () => {
     server.setStation({ callsign: 'JA6QSA', licenses: Array(1501).fill(createFakeLicense()) })
     expect((await getResult('JA6QS')).sources.mic.status).toBe('unavailable')
     expect(server.mic.requests).toHaveLength(1)
   })
 
-  it('receives a User-Agent that names the app', async () => {
+  test('receives a User-Agent that names the app', async () => {
     await getResult('JA1ABC')
     expect(server.mic.requests[0].headers['user-agent']).toContain('YamabikoLog')
   })
 
-  it.each(FAULTS)('is unavailable after the fault %s, while JARL answers', async (micFault) => {
+  test.each(FAULTS)('is unavailable after the fault %s, while JARL answers', async (micFault) => {
     server.setStation({ callsign: 'JA1ABC', micFault })
     const result = await getResult('JA1ABC')
     expect(result).toMatchObject({ memberStatus: 'member', sources: { mic: { status: 'unavailable' } } })
   })
 
-  it('does not cause a 404 by failing for a non-member', async () => {
+  test('does not cause a 404 by failing for a non-member', async () => {
     server.setStation({ callsign: 'JA0QRH', micFault: 'forbidden' })
     expect((await requestLookup(server, 'JA0QRH')).status).toBe(200)
   })
@@ -117,7 +117,7 @@ describe('JARL', () => {
     server.jarl.requests.length = 0
   }
 
-  it.each([
+  test.each([
     ['JA0QRH', 'nonMember', false, null],
     ['JR6QRZ', 'member', false, null],
     ['JH3QRA', 'member', true, 'JA3QRG']
@@ -125,7 +125,7 @@ describe('JARL', () => {
     expect(await getResult(callsign)).toMatchObject({ memberStatus, bureauForwarding, forwardingCallsign })
   })
 
-  it.each(FAULTS)('gives an unknown membership after the fault %s, while MIC answers', async (jarlFault) => {
+  test.each(FAULTS)('gives an unknown membership after the fault %s, while MIC answers', async (jarlFault) => {
     server.setStation({ callsign: 'JA1ABC', jarlFault })
     expect(await getResult('JA1ABC')).toMatchObject({
       memberStatus: 'unknown',
@@ -135,26 +135,26 @@ describe('JARL', () => {
     })
   })
 
-  it('receives one request for a search that follows another', async () => {
+  test('receives one request for a search that follows another', async () => {
     await establishSession()
     await getResult('JA1ABC')
     expect(listJarlMethods()).toEqual(['POST'])
   })
 
-  it('serves its form once for concurrent searches', async () => {
+  test('serves its form once for concurrent searches', async () => {
     const client = createJarlClient({ url: server.jarl.url, userAgent: 'YamabikoLog' })
     await Promise.all(['JA1ABC', 'JA3QRG'].map((callsign) => client.fetchRecord(callsign, { waitForSlot() {} })))
     expect(listJarlMethods()).toEqual(['GET', 'POST', 'POST'])
   })
 
-  it('is asked again with a new form after its session expired', async () => {
+  test('is asked again with a new form after its session expired', async () => {
     await establishSession()
     server.jarl.expireSessions()
     expect((await getResult('JA1ABC')).memberStatus).toBe('member')
     expect(listJarlMethods()).toEqual(['POST', 'GET', 'POST'])
   })
 
-  it('is not asked again after a refusal', async () => {
+  test('is not asked again after a refusal', async () => {
     await establishSession()
     server.setStation({ callsign: 'JA1ABC', jarlFault: 'rateLimited' })
     await getResult('JA1ABC')
@@ -169,11 +169,11 @@ describe('when no source answers', () => {
   }))
   const expectedResponse = { status: 503, body: { error: { code: 'lookupUnavailable' } } }
 
-  it('returns 503 after errors', async () => {
+  test('returns 503 after errors', async () => {
     expect(await requestLookup(server, 'JA9QRT')).toMatchObject(expectedResponse)
   })
 
-  it('returns 503 after LOOKUP_TIMEOUT_MS', async () => {
+  test('returns 503 after LOOKUP_TIMEOUT_MS', async () => {
     shortTimeoutServer.setStation({ callsign: 'JA1ABC', micFault: 'timeout', jarlFault: 'timeout' })
     expect(await requestLookup(shortTimeoutServer, 'JA1ABC')).toMatchObject(expectedResponse)
   })
@@ -187,18 +187,18 @@ describe('with JARL_LOOKUP_ENABLED=false and LOOKUP_USER_AGENT set', () => {
     LOOKUP_USER_AGENT: userAgent
   }))
 
-  it('sends no request to JARL', async () => {
+  test('sends no request to JARL', async () => {
     await requestLookup(micOnlyServer, 'JA1ABC')
     expect(micOnlyServer.jarl.requests).toEqual([])
   })
 
-  it('withholds a cached JARL answer', async () => {
+  test('withholds a cached JARL answer', async () => {
     await getResult('JA1ABC')
     const { body } = await requestLookup(micOnlyServer, 'JA1ABC')
     expect(body).toMatchObject({ memberStatus: 'unknown', sources: { jarl: { status: 'disabled' } } })
   })
 
-  it('sends the configured User-Agent to MIC', async () => {
+  test('sends the configured User-Agent to MIC', async () => {
     await requestLookup(micOnlyServer, 'JA1ABC')
     expect(micOnlyServer.mic.requests[0].headers['user-agent']).toBe(userAgent)
   })

@@ -11,11 +11,11 @@ const formatMicPage = (musen, totalCount) => JSON.stringify({ musen, musenInform
 const parseMicRecord = (record) => parseMicPage(formatMicPage([record], '1')).records[0]
 
 describe('parseMicPage', () => {
-  it.each([[undefined], [[]]])('reads a reply without matches whose list is %j', (musen) => {
+  test.each([[undefined], [[]]])('reads a reply without matches whose list is %j', (musen) => {
     expect(parseMicPage(formatMicPage(musen, '0'))).toEqual({ totalCount: 0, records: [] })
   })
 
-  it.each([
+  test.each([
     ['an HTML page', '<html></html>'],
     ['an error body', '{"errs":{"errPost":"ERR","errCount":"1"},"err":[{"errCd":"EQ90000"}]}'],
     ['a count reply', formatMicPage({ count: '1' }, '1')]
@@ -23,33 +23,33 @@ describe('parseMicPage', () => {
     expect(() => parseMicPage(text)).toThrow(UpstreamError)
   })
 
-  it('finds the callsign of a record without detailInfo', () => {
+  test('finds the callsign of a record without detailInfo', () => {
     const { listInfo } = createMicRecord({ name: '山彦（株）クラブ' })
     expect(getRecordCallsigns(parseMicRecord({ listInfo }))).toEqual(['JA1ABC'])
   })
 
-  it('rejects a record without a callsign', () => {
+  test('rejects a record without a callsign', () => {
     expect(() => getRecordCallsigns(parseMicRecord({ listInfo: {} }))).toThrow(UpstreamError)
   })
 
-  it('takes the first line of a multi-line location', () => {
+  test('takes the first line of a multi-line location', () => {
     const record = parseMicRecord(createMicRecord({ location: String.raw`北海道函館市\n北海道北見市` }))
     expect(convertRecordToLicense(record).address).toBe('北海道函館市')
   })
 
-  it('keeps a location that is not in the municipality table', () => {
+  test('keeps a location that is not in the municipality table', () => {
     const record = parseMicRecord(createMicRecord({ location: '南極昭和基地' }))
     expect(convertRecordToLicense(record)).toMatchObject({ address: '南極昭和基地', areaCode: null, lat: null })
   })
 
-  it('gives no expiry for a date that does not exist', () => {
+  test('gives no expiry for a date that does not exist', () => {
     const record = parseMicRecord(createMicRecord({ expiry: '9999-99-99' }))
     expect(convertRecordToLicense(record).expiry).toBeNull()
   })
 })
 
 describe('parseRadioSpec', () => {
-  it.each([
+  test.each([
     ['1AF', ['7MHz', '10MHz', '14MHz', '18MHz']],
     ['2AM', ['7MHz', '10MHz', '14MHz', '18MHz']],
     ['3AM', ['7MHz', '18MHz']],
@@ -60,16 +60,16 @@ describe('parseRadioSpec', () => {
     expect(bands).toEqual(expectedBands)
   })
 
-  it('reads kHz, MHz and GHz in the older format', () => {
+  test('reads kHz, MHz and GHz in the older format', () => {
     const radioSpec = String.raw`3LA\t136.75 kHz\t50   W\n3VA\t28.85 MHz\t50   W\n\t10.125 GHz\t`
     expect(parseRadioSpec(radioSpec)).toEqual({ licenseClass: null, bands: ['135kHz', '28MHz', '10GHz'] })
   })
 
-  it('reads a frequency range in the older format', () => {
+  test('reads a frequency range in the older format', () => {
     expect(parseRadioSpec(String.raw`F3E\t1291.02 MHz から 1292.98 MHz まで\t1 W`).bands).toEqual(['1200MHz'])
   })
 
-  it('gives no bands for an unrecognized symbol', () => {
+  test('gives no bands for an unrecognized symbol', () => {
     expect(parseRadioSpec('5AM')).toEqual({ licenseClass: null, bands: [] })
   })
 })
@@ -79,7 +79,7 @@ describe('parseMembership', () => {
     return parseMembership(formatJarlResults([{ callsign: 'JA1ABC', resultText }], listViewId), 'JA1ABC')
   }
 
-  it.each([
+  test.each([
     ['○ Yes', true, null],
     ['○ YES', true, null],
     ['○&nbsp;<b>Ｙｅｓ</b>', true, null],
@@ -91,26 +91,26 @@ describe('parseMembership', () => {
     expect(parseResultText(resultText)).toEqual({ bureauForwarding, forwardingCallsign })
   })
 
-  it('reads × as not listed', () => {
+  test('reads × as not listed', () => {
     expect(parseResultText('&#215;')).toBeNull()
   })
 
-  it('reads the element ids of the English page', () => {
+  test('reads the element ids of the English page', () => {
     expect(parseResultText('○ Yes', 'ListView2').bureauForwarding).toBe(true)
   })
 
-  it.each(['', '○', '○ Not yet', '× エラー'])('rejects the result text "%s"', (resultText) => {
+  test.each(['', '○', '○ Not yet', '× エラー'])('rejects the result text "%s"', (resultText) => {
     expect(() => parseResultText(resultText)).toThrow(UpstreamError)
   })
 
-  it('rejects a page that answers for another callsign', () => {
+  test('rejects a page that answers for another callsign', () => {
     const html = formatJarlResults([{ callsign: 'JA1ABD', resultText: '×' }])
     expect(() => parseMembership(html, 'JA1ABC')).toThrow(UpstreamError)
   })
 })
 
 describe('parseHiddenFields', () => {
-  it('decodes character references in a value', () => {
+  test('decodes character references in a value', () => {
     const html = `<input value='a&#43;b' name='__VIEWSTATE' type='hidden'>`
     expect(parseHiddenFields(html)).toEqual({ __VIEWSTATE: 'a+b' })
   })

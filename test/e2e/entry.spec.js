@@ -31,7 +31,7 @@ async function countTaps(page, performSteps) {
 }
 
 describe('acceptance checks', () => {
-  it('2. Create a contact', async () => {
+  test('2. Create a contact', async () => {
     const { page, callsignField, enterSignal, pressSave } = await openForm()
 
     await callsignField.pressSequentially('ja1abc')
@@ -42,7 +42,7 @@ describe('acceptance checks', () => {
     expect(await row.textContent()).toMatch(/JA1ABC.*40m.*599\/599/)
   })
 
-  it('3. Blacklist warning', async () => {
+  test('3. Blacklist warning', async () => {
     const app = await openApp()
     const { page, t, openTab, pressButton } = app
     const { callsignField, getField, openNewForm } = createFormDriver(app)
@@ -66,7 +66,7 @@ describe('acceptance checks', () => {
 })
 
 describe('a restart', () => {
-  it('keeps a saved contact', async () => {
+  test('keeps a saved contact', async () => {
     const { page, restartApp } = await startRun()
 
     await restartApp()
@@ -74,7 +74,7 @@ describe('a restart', () => {
     expect(await page.getByRole('button', { name: /JH8XYZ/ }).textContent()).toContain('7.025 599/599')
   })
 
-  it('keeps an unfinished contact', async () => {
+  test('keeps an unfinished contact', async () => {
     const { callsignField, getField, restartApp, openNewForm } = await openForm()
     await callsignField.fill('JA1ABC')
     await getField('common.fields.name').fill('山田')
@@ -88,7 +88,7 @@ describe('a restart', () => {
 })
 
 describe('a run', () => {
-  it('logs a known station in 5 taps', async () => {
+  test('logs a known station in 5 taps', async () => {
     const form = await startRun({ qsos: [KNOWN_STATION] })
     const { keyboard } = form.page
 
@@ -103,7 +103,7 @@ describe('a run', () => {
     expect(await getNewestQso(form)).toMatchObject({ ...KNOWN_STATION, id: expect.not.stringMatching(form.qsos[0].id) })
   })
 
-  it('logs a new six-character callsign in 7 taps', async () => {
+  test('logs a new six-character callsign in 7 taps', async () => {
     const form = await startRun()
     const { keyboard } = form.page
 
@@ -119,7 +119,7 @@ describe('a run', () => {
     expect(await getNewestQso(form)).toMatchObject({ callsign: 'JE3QRM', frequencyMhz: '7.025', rstSent: '599' })
   })
 
-  it('takes a whole contact typed without a pause, with Space between the fields', async () => {
+  test('takes a whole contact typed without a pause, with Space between the fields', async () => {
     const form = await startRun()
 
     await form.page.keyboard.type('kh6/ja1abcd/qrp 579 559 Taro Yamada\n')
@@ -128,7 +128,7 @@ describe('a run', () => {
     expect(await getNewestQso(form)).toMatchObject({ rstSent: '579', rstRcvd: '559', name: 'Taro Yamada' })
   })
 
-  it('inserts a digit key at the caret', async () => {
+  test('inserts a digit key at the caret', async () => {
     const { page, callsignField, getDigitKey } = await startRun()
     await page.keyboard.type('JABC')
     await page.keyboard.press('ArrowLeft')
@@ -156,7 +156,7 @@ describe('a keyboard that takes much of a small screen', () => {
     return result.jsonValue()
   }
 
-  it('does not cover the focused field', async () => {
+  test('does not cover the focused field', async () => {
     const { page, pressButton, getField } = await openForm({ width: 320 })
     await pressButton('Equipment')
     await getField('entry.fields.powerW').click()
@@ -166,7 +166,7 @@ describe('a keyboard that takes much of a small screen', () => {
     expect(await waitUntilUncovered(getField('entry.fields.powerW'))).toBe(true)
   })
 
-  it('does not cover the blacklist banner', async () => {
+  test('does not cover the blacklist banner', async () => {
     const { page } = await openForm({ width: 320, blacklistEntries: [{ callsign: 'JA1ABC', reason: 'QRM' }] })
     await showKeyboard(page)
 

@@ -1,29 +1,31 @@
 import { openApp } from './openApp.js'
 
-test('1. First launch', async () => {
-  const { page } = await openApp()
+describe('acceptance checks', () => {
+  test('1. First launch', async () => {
+    const { page } = await openApp()
 
-  await page.getByRole('button', { name: 'Add contact' }).waitFor()
+    await page.getByRole('button', { name: 'Add contact' }).waitFor()
 
-  expect(await page.getByRole('heading').allTextContents()).toContain('No contacts yet')
-})
-
-test('11. Preset deletion', async () => {
-  const { page, presets, seedLog, openTab, pressButton } = await openApp({
-    presets: [{ kind: 'radio', name: 'IC-705' }]
+    expect(await page.getByRole('heading').allTextContents()).toContain('No contacts yet')
   })
-  await seedLog({ qsos: [{ radioPresetId: presets[0].id }] })
-  await openTab('Settings')
-  await pressButton('Radios and antennas')
-  await pressButton('IC-705')
-  await pressButton('Delete')
-  await page.getByRole('dialog', { name: 'Delete IC-705?' }).getByRole('button', { name: 'Delete' }).click()
-  await pressButton('Back')
 
-  await openTab('Log')
-  await pressButton(/JA1ABC/)
+  test('11. Preset deletion', async () => {
+    const { page, presets, seedLog, openTab, pressButton } = await openApp({
+      presets: [{ kind: 'radio', name: 'IC-705' }]
+    })
+    await seedLog({ qsos: [{ radioPresetId: presets[0].id }] })
+    await openTab('Settings')
+    await pressButton('Radios and antennas')
+    await pressButton('IC-705')
+    await pressButton('Delete')
+    await page.getByRole('dialog', { name: 'Delete IC-705?' }).getByRole('button', { name: 'Delete' }).click()
+    await pressButton('Back')
 
-  expect(await page.getByText(/deleted preset/).textContent()).toBe('(deleted preset)')
+    await openTab('Log')
+    await pressButton(/JA1ABC/)
+
+    expect(await page.getByText(/deleted preset/).textContent()).toBe('(deleted preset)')
+  })
 })
 
 test('scrolling reaches the oldest contact of a log of several pages', async () => {

@@ -27,8 +27,8 @@ async function lookUpOnNewDevice(callsign, options) {
   return readCards(app)
 }
 
-describe('acceptance check 6', () => {
-  it('Offline lookup', async () => {
+describe('acceptance checks', () => {
+  test('6. Offline lookup', async () => {
     expect(await lookUpOnNewDevice('JA1ABC', { isOnline: false })).toEqual({
       country: expect.stringContaining('Japan'),
       jarl: expect.stringContaining(UNAVAILABLE_TEXT),
@@ -38,7 +38,7 @@ describe('acceptance check 6', () => {
 })
 
 describe('Lookup tab', () => {
-  it.each([
+  test.each([
     ['a member', 'ja3qrg', /Member.*forwards cards/s, /大阪府大阪市北区.*250101.*Not published/s],
     ['a non-member', 'JA0QRH', /Not listed as a member/, /聖籠町/],
     ['a member without forwarding', 'JR6QRZ', /Member.*doesn’t forward/s, /那覇市/],
@@ -59,7 +59,7 @@ describe('Lookup tab', () => {
     })
   })
 
-  it('offers a cached result after a restart in airplane mode', async () => {
+  test('offers a cached result after a restart in airplane mode', async () => {
     const app = await openApp()
     await submitLookup(app, 'JA1ABC')
     await readCards(app)
@@ -83,7 +83,7 @@ describe('lookup on the QSO form', () => {
   const waitForCachedCount = (app, count) =>
     waitUntil(async () => (await app.queryDatabase('SELECT 1 FROM lookupResults')).length === count)
 
-  it('saves the address, area code and coordinates that Use QTH copies', async () => {
+  test('saves the address, area code and coordinates that Use QTH copies', async () => {
     const app = await openApp()
     await startQso(app, 'JA3QRG')
     await app.pressButton('Look up')
@@ -100,7 +100,7 @@ describe('lookup on the QSO form', () => {
     ])
   })
 
-  it('leaves a typed QTH unchanged when the reply arrives', async () => {
+  test('leaves a typed QTH unchanged when the reply arrives', async () => {
     const app = await openApp()
     const resumeResponses = mic.pauseResponses()
     await startQso(app, 'JA0QRH')
@@ -112,7 +112,7 @@ describe('lookup on the QSO form', () => {
     expect(await getFormField(app, 'entry.fields.theirQth').inputValue()).toBe('弥彦山')
   })
 
-  it('saves and lists the contact while the lookup is pending', async () => {
+  test('saves and lists the contact while the lookup is pending', async () => {
     const app = await openApp()
     const heldRoutes = []
     await app.page.route(`${server.url}/lookup/*`, (route) => heldRoutes.push(route))
@@ -124,7 +124,7 @@ describe('lookup on the QSO form', () => {
     expect(await app.queryDatabase('SELECT callsign FROM qsos')).toEqual([{ callsign: 'JA1ABC' }])
   })
 
-  it('drops a late reply for an earlier callsign', async () => {
+  test('drops a late reply for an earlier callsign', async () => {
     // Cached on the server, so that it is answered while MIC is paused.
     await fetch(`${server.url}/lookup/JH3QRA`)
     const app = await openApp()

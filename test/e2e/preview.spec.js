@@ -1,7 +1,7 @@
 import { openApp } from './openApp.js'
 
 describe('browser preview', () => {
-  it('retains contacts across a restart', async () => {
+  test('retains contacts across a restart', async () => {
     const { page, restartApp } = await openApp({ qsos: [{ callsign: 'JA7XYZ' }] })
 
     await restartApp()
@@ -9,7 +9,7 @@ describe('browser preview', () => {
     expect(await page.getByRole('button', { name: /JA7/ }).textContent()).toContain('JA7XYZ')
   })
 
-  it('gives the database to a second tab only after the first has closed', async () => {
+  test('gives the database to a second tab only after the first has closed', async () => {
     const { page } = await openApp({ qsos: [{ callsign: 'JA7XYZ' }] })
     const secondPage = await page.context().newPage()
     await secondPage.goto(page.url())

@@ -21,17 +21,19 @@ async function markAllSent({ page, pressButton }) {
   await page.getByText('No cards to send').waitFor()
 }
 
-test('7. QSL reminder', async () => {
-  const { page, waitForBadge, queryDatabase } = await openQueue(3)
-  await waitForBadge(3)
+describe('acceptance checks', () => {
+  test('7. QSL reminder', async () => {
+    const { page, waitForBadge, queryDatabase } = await openQueue(3)
+    await waitForBadge(3)
 
-  await dragRow(page.getByRole('button', { name: /^JA1AAB/ }), -160)
-  await page.mouse.up()
+    await dragRow(page.getByRole('button', { name: /^JA1AAB/ }), -160)
+    await page.mouse.up()
 
-  await waitForBadge(2)
-  // The simulated device is in Tokyo.
-  const today = splitTimestamp(new Date().toISOString(), 'JST').date
-  expect(await queryDatabase(SENT_CARDS_SQL)).toEqual([{ callsign: 'JA1AAB', qslSentDate: today }])
+    await waitForBadge(2)
+    // The simulated device is in Tokyo.
+    const today = splitTimestamp(new Date().toISOString(), 'JST').date
+    expect(await queryDatabase(SENT_CARDS_SQL)).toEqual([{ callsign: 'JA1AAB', qslSentDate: today }])
+  })
 })
 
 test('a row opens its contact after an abandoned swipe', async () => {

@@ -36,24 +36,26 @@ async function openSignedInApp(seed = { qsos: [{ callsign: 'JA1ABC' }] }) {
   return { app, client }
 }
 
-test('12. Sync between devices', async () => {
-  const email = createEmail()
-  const deviceA = await openApp({ qsos: [{ callsign: 'JA1ABC', name: 'Taro' }] })
-  const deviceB = await openApp()
-  await signInAndSync(deviceA, server, email)
-  await signInAndSync(deviceB, server, email)
+describe('acceptance checks', () => {
+  test('12. Sync between devices', async () => {
+    const email = createEmail()
+    const deviceA = await openApp({ qsos: [{ callsign: 'JA1ABC', name: 'Taro' }] })
+    const deviceB = await openApp()
+    await signInAndSync(deviceA, server, email)
+    await signInAndSync(deviceB, server, email)
 
-  await returnToLog(deviceA)
-  await openEditForm(deviceA)
-  await getTextField(deviceA, 'common.fields.name').fill('Hanako')
-  const pushResponse = deviceA.page.waitForResponse('**/sync/push')
-  await deviceA.pressButton('Save')
-  await pushResponse
+    await returnToLog(deviceA)
+    await openEditForm(deviceA)
+    await getTextField(deviceA, 'common.fields.name').fill('Hanako')
+    const pushResponse = deviceA.page.waitForResponse('**/sync/push')
+    await deviceA.pressButton('Save')
+    await pushResponse
 
-  await deviceB.pressButton('Sync now')
-  await returnToLog(deviceB)
-  await getVisibleText(deviceB, 'Hanako').waitFor()
-  expect(await listQsos(deviceB)).toMatchObject([{ callsign: 'JA1ABC', name: 'Hanako' }])
+    await deviceB.pressButton('Sync now')
+    await returnToLog(deviceB)
+    await getVisibleText(deviceB, 'Hanako').waitFor()
+    expect(await listQsos(deviceB)).toMatchObject([{ callsign: 'JA1ABC', name: 'Hanako' }])
+  })
 })
 
 test.each([

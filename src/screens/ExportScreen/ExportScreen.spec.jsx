@@ -12,12 +12,12 @@ async function openExportScreen(qsos = [{}]) {
   return { ...app, pressControl, files: app.services.files }
 }
 
-it('offers to add a contact when the log is empty', async () => {
+test('offers to add a contact when the log is empty', async () => {
   await openExportScreen([])
   expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen()
 })
 
-it('shares only the contacts in the typed date range', async () => {
+test('shares only the contacts in the typed date range', async () => {
   const { user, files, pressControl } = await openExportScreen([
     {},
     { callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' }
@@ -34,7 +34,7 @@ it('shares only the contacts in the typed date range', async () => {
   ).toEqual(['JA1ABC'])
 })
 
-it('shows what a HAMLOG export replaced before it is shared', async () => {
+test('shows what a HAMLOG export replaced before it is shared', async () => {
   const { files, pressControl } = await openExportScreen([{ name: 'Taro 📻' }])
   await pressControl('radio', /^Turbo HAMLOG/)
   await pressControl('button', 'Export 1 contact')
@@ -45,7 +45,7 @@ it('shows what a HAMLOG export replaced before it is shared', async () => {
   expect(files.getSharedFiles()).toHaveLength(1)
 })
 
-it('marks an unconfirmed share only when the user says so', async () => {
+test('marks an unconfirmed share only when the user says so', async () => {
   const { database, files, pressControl } = await openExportScreen()
   files.setIsShareCompleted(false)
   await pressControl('button', 'Export 1 contact')
@@ -56,14 +56,14 @@ it('marks an unconfirmed share only when the user says so', async () => {
   expect(await database.query('SELECT * FROM exportMarks')).toHaveLength(1)
 })
 
-it('says when the storage is too full for the file', async () => {
+test('says when the storage is too full for the file', async () => {
   const { files, pressControl } = await openExportScreen()
   files.appendExportFile = () => Promise.reject(new Error('write failed: ENOSPC (No space left on device)'))
   await pressControl('button', 'Export 1 contact')
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen()
 })
 
-it('counts in Settings the contacts since the last export', async () => {
+test('counts in Settings the contacts since the last export', async () => {
   const { store, pressControl } = await openExportScreen()
   await pressControl('button', 'Export 1 contact')
   await pressControl('button', 'Done')

@@ -18,26 +18,26 @@ async function chooseFile(content, seed) {
 }
 
 describe('the preview', () => {
-  it('shows the first five rows only', async () => {
+  test('shows the first five rows only', async () => {
     await chooseFile(createHamlogText(createDistinctRows(6)))
     expect(screen.getAllByText(/^JA1AA/)).toHaveLength(5)
   })
 
-  it('shows the detected format and encoding with the decoded name', async () => {
+  test('shows the detected format and encoding with the decoded name', async () => {
     await chooseFile(iconv.encode(createHamlogText([{ name: '山田太郎', qth: '東京都八王子市' }]), 'cp932'))
     expect(screen.getByRole('button', { name: 'Format: Turbo HAMLOG CSV' })).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Encoding: Shift_JIS' })).toBeOnTheScreen()
     expect(screen.getByText('山田太郎 · 東京都八王子市')).toBeOnTheScreen()
   })
 
-  it('reads the file again in a chosen encoding', async () => {
+  test('reads the file again in a chosen encoding', async () => {
     const { pressControl } = await chooseFile(createHamlogText([{ name: 'René' }]))
     await pressControl('button', 'Encoding: UTF-8')
     await pressControl('radio', 'Windows-1252')
     expect(await screen.findByText('RenÃ©')).toBeOnTheScreen()
   })
 
-  it('lets a wrong choice of format be corrected', async () => {
+  test('lets a wrong choice of format be corrected', async () => {
     const { pressControl } = await chooseFile(createHamlogText([{}]))
     await pressControl('button', /^Format/)
     await pressControl('radio', 'ADIF')
@@ -47,19 +47,19 @@ describe('the preview', () => {
     expect(await screen.findByRole('button', { name: 'Import 1 contact' })).toBeEnabled()
   })
 
-  it('lists each failed line with its reason', async () => {
+  test('lists each failed line with its reason', async () => {
     const { pressControl } = await chooseFile(createHamlogText([{}, { date: '' }, { date: '2026/02/30' }]))
     await pressControl('button', /^2 rows can’t be imported/)
     expect(screen.getByText('Line 3')).toBeOnTheScreen()
     expect(screen.getByText('“2026/02/30” isn’t a valid date')).toBeOnTheScreen()
   })
 
-  it('counts only the unsent cards of new contacts', async () => {
+  test('counts only the unsent cards of new contacts', async () => {
     await chooseFile(createHamlogText([{}, { callsign: 'JA2QRB' }, { callsign: 'JA3QRC', qsl: 'N  ' }]), { qsos: [{}] })
     expect(screen.getByText('1 contact has a card not marked sent')).toBeOnTheScreen()
   })
 
-  it('names the cause and the remedy for a file that is no log', async () => {
+  test('names the cause and the remedy for a file that is no log', async () => {
     await chooseFile('Shopping list\nmilk\neggs\n')
     expect(screen.getByText('This doesn’t look like a log')).toBeOnTheScreen()
     expect(screen.getByText(/Export CSV or ADIF/)).toBeOnTheScreen()
@@ -67,20 +67,20 @@ describe('the preview', () => {
 })
 
 describe('a generic CSV', () => {
-  it('cannot be imported until an ambiguous date is answered', async () => {
+  test('cannot be imported until an ambiguous date is answered', async () => {
     const { pressControl } = await chooseFile('Call,Date,Time\nJA1ABC,03/04/2026,01:00\n')
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled()
     await pressControl('radio', '3 Apr 2026')
     expect(await screen.findByText('2026-04-03 01:00')).toBeOnTheScreen()
   })
 
-  it('converts its times when JST is chosen', async () => {
+  test('converts its times when JST is chosen', async () => {
     const { pressControl } = await chooseFile('Call,Date,Time\nJA1ABC,2026-01-05,10:00\n')
     await pressControl('radio', 'JST')
     expect(await screen.findByText('2026-01-05 01:00')).toBeOnTheScreen()
   })
 
-  it('reads an unrecognized column once it is assigned', async () => {
+  test('reads an unrecognized column once it is assigned', async () => {
     const { pressControl } = await chooseFile('Call,Date,Buddy\nJA1ABC,2026-01-05,Taro\n')
     await pressControl('button', 'Buddy: Not assigned')
     await pressControl('radio', 'Name')
@@ -90,7 +90,7 @@ describe('a generic CSV', () => {
 })
 
 describe('confirming', () => {
-  it('queues no card while the switch is off', async () => {
+  test('queues no card while the switch is off', async () => {
     const { pressControl, listQsos } = await chooseFile(createHamlogText([{}]))
     await pressControl('switch', /^Add unsent cards/)
     await pressControl('button', 'Import 1 contact')
@@ -98,7 +98,7 @@ describe('confirming', () => {
     expect(await listQsos()).toMatchObject([{ qslSent: 'no' }])
   })
 
-  it('retains the preview when the storage is full', async () => {
+  test('retains the preview when the storage is full', async () => {
     const { services, pressControl } = await chooseFile(createHamlogText([{}]))
     services.database.setFault('diskFull')
     await pressControl('button', 'Import 1 contact')
@@ -108,7 +108,7 @@ describe('confirming', () => {
 })
 
 describe('the report', () => {
-  it('lists the skipped rows', async () => {
+  test('lists the skipped rows', async () => {
     const { pressControl } = await chooseFile(createHamlogText([{ callsign: 'JA2QRB' }, {}]), { qsos: [{}] })
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Skipped as duplicates: 1')
@@ -116,14 +116,14 @@ describe('the report', () => {
     expect(screen.getByText('Already in your log')).toBeOnTheScreen()
   })
 
-  it('offers to add a skipped row whose mode differs', async () => {
+  test('offers to add a skipped row whose mode differs', async () => {
     const { pressControl } = await chooseFile(createHamlogText([{}, { mode: 'SSB' }]))
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Add 1 contact')
     expect(await screen.findByLabelText('Added: 2')).toBeOnTheScreen()
   })
 
-  it('removes the imported contacts on Undo', async () => {
+  test('removes the imported contacts on Undo', async () => {
     const { pressControl, listQsos } = await chooseFile(createHamlogText([{}]))
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Undo')

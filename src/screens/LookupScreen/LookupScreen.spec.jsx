@@ -58,17 +58,17 @@ describe('Lookup tab', () => {
     await screen.findByText(LICENSE.address)
   }
 
-  it('sends one request while a portable callsign is typed', async () => {
+  test('sends one request while a portable callsign is typed', async () => {
     await showResult('ja1abc/7')
     expect(listRequestPaths()).toEqual(['/lookup/JA1ABC'])
   })
 
-  it('shows the notice that MIC requires', async () => {
+  test('shows the notice that MIC requires', async () => {
     await showResult('JA1ABC')
     expect(screen.getByText(/サービスの内容は総務省によって保証されたものではない/)).toBeOnTheScreen()
   })
 
-  it('shows the country while the sources are loading', async () => {
+  test('shows the country while the sources are loading', async () => {
     backend.pauseResponses()
     await openLookupTab()
     await typeCallsign('JA1ABC')
@@ -76,19 +76,19 @@ describe('Lookup tab', () => {
     expect(screen.getByText('Japan')).toBeOnTheScreen()
   })
 
-  it('explains an invalid callsign', async () => {
+  test('explains an invalid callsign', async () => {
     await openLookupTab()
     await typeCallsign('ABC', { submitEditing: true })
     expect(await screen.findByText('A callsign has at least one letter and one digit.')).toBeOnTheScreen()
   })
 
-  it('says that membership lookup is disabled', async () => {
+  test('says that membership lookup is disabled', async () => {
     jarlAnswer = { status: 'disabled' }
     await showResult('JA1ABC')
     expect(screen.getByText('Membership lookup isn’t offered at present')).toBeOnTheScreen()
   })
 
-  it('completes a partial result on retry', async () => {
+  test('completes a partial result on retry', async () => {
     jarlAnswer = UNAVAILABLE
     await showResult('JA1ABC')
     jarlAnswer = MEMBER
@@ -96,14 +96,14 @@ describe('Lookup tab', () => {
     expect(await screen.findByText('Member')).toBeOnTheScreen()
   })
 
-  it('replaces a cached result on refresh', async () => {
+  test('replaces a cached result on refresh', async () => {
     await showResult('JA1ABC')
     jarlAnswer = NON_MEMBER
     await pressButton('Refresh')
     expect(await screen.findByText('Not listed as a member')).toBeOnTheScreen()
   })
 
-  it('keeps the result if a refresh fails', async () => {
+  test('keeps the result if a refresh fails', async () => {
     await showResult('JA1ABC')
     jarlAnswer = UNAVAILABLE
     await pressButton('Refresh')
@@ -111,7 +111,7 @@ describe('Lookup tab', () => {
     expect(screen.getByText('Member')).toBeOnTheScreen()
   })
 
-  it('continues the lookup when the connection returns', async () => {
+  test('continues the lookup when the connection returns', async () => {
     await openLookupTab()
     await setIsOnline(false)
     await typeCallsign('JA1ABC')
@@ -120,7 +120,7 @@ describe('Lookup tab', () => {
     expect(await screen.findByText(LICENSE.address)).toBeOnTheScreen()
   })
 
-  it('reopens a recent lookup from the cache', async () => {
+  test('reopens a recent lookup from the cache', async () => {
     await showResult('JA1ABC')
     await pressButton('Clear search')
     await pressButton(/JA1ABC/)
@@ -128,7 +128,7 @@ describe('Lookup tab', () => {
     expect(listRequestPaths()).toHaveLength(1)
   })
 
-  it('clears the recent lookups after confirmation', async () => {
+  test('clears the recent lookups after confirmation', async () => {
     await showResult('JA1ABC')
     await pressButton('Clear search')
     await pressButton('Clear recent lookups')
@@ -136,20 +136,20 @@ describe('Lookup tab', () => {
     expect(await screen.findByText('Look up a station')).toBeOnTheScreen()
   })
 
-  it('opens an earlier contact made under a portable callsign', async () => {
+  test('opens an earlier contact made under a portable callsign', async () => {
     await showResult('JA1ABC', { qsos: [{ callsign: 'JA1ABC/7', remarks: 'On Mount Zao' }] })
     await pressButton(/5 Jan 2026 01:00 UTC/)
     expect(await screen.findByText('On Mount Zao')).toBeOnTheScreen()
   })
 
-  it('adds the station to the blacklist', async () => {
+  test('adds the station to the blacklist', async () => {
     await showResult('JA1ABC')
     await pressButton('Add to blacklist')
     await pressButton('Save')
     expect(await screen.findByText('On your blacklist')).toBeOnTheScreen()
   })
 
-  it('starts a contact with the callsign', async () => {
+  test('starts a contact with the callsign', async () => {
     await showResult('ja1abc/7')
     await pressButton('New QSO with this callsign')
     expect(await screen.findByLabelText('Callsign')).toHaveDisplayValue('JA1ABC/7')
@@ -163,7 +163,7 @@ describe('lookup on the QSO form', () => {
     fireEvent.changeText(await screen.findByLabelText('Callsign'), callsign)
   }
 
-  it.each([
+  test.each([
     ['a non-member', NON_MEMBER],
     ['a member without forwarding', MEMBER_WITHOUT_FORWARDING]
   ])('warns about a bureau card to %s', async (description, answer) => {
@@ -172,13 +172,13 @@ describe('lookup on the QSO form', () => {
     expect(await screen.findByText(BUREAU_NOTE)).toBeOnTheScreen()
   })
 
-  it('looks up a two-letter suffix after a pause in typing', async () => {
+  test('looks up a two-letter suffix after a pause in typing', async () => {
     jarlAnswer = NON_MEMBER
     await startQso('JA1AB')
     expect(await screen.findByText(BUREAU_NOTE)).toBeOnTheScreen()
   })
 
-  it('removes the warning when the callsign becomes incomplete', async () => {
+  test('removes the warning when the callsign becomes incomplete', async () => {
     jarlAnswer = NON_MEMBER
     await startQso('JH1ABC')
     await screen.findByText(BUREAU_NOTE)
@@ -186,7 +186,7 @@ describe('lookup on the QSO form', () => {
     expect(screen.queryByText(BUREAU_NOTE)).toBeNull()
   })
 
-  it('removes the warning for a direct card', async () => {
+  test('removes the warning for a direct card', async () => {
     jarlAnswer = NON_MEMBER
     await startQso('JA1ABC')
     await screen.findByText(BUREAU_NOTE)
@@ -195,7 +195,7 @@ describe('lookup on the QSO form', () => {
     expect(screen.queryByText(BUREAU_NOTE)).toBeNull()
   })
 
-  it('gives no warning if JARL did not answer', async () => {
+  test('gives no warning if JARL did not answer', async () => {
     jarlAnswer = UNAVAILABLE
     await startQso('JA1ABC')
     await pressButton('Look up')
@@ -203,7 +203,7 @@ describe('lookup on the QSO form', () => {
     expect(screen.queryByText(BUREAU_NOTE)).toBeNull()
   })
 
-  it('says that the QTH of a portable station is its home location', async () => {
+  test('says that the QTH of a portable station is its home location', async () => {
     await startQso('JA1ABC/7')
     await pressButton('Look up')
     expect(await screen.findByText(/This is the station’s home location/)).toBeOnTheScreen()

@@ -10,7 +10,7 @@ import { updateDisplaySettings } from '../../store/settings/settingsSlice.js'
 const waitForFormToClose = () => waitFor(() => expect(screen.queryByLabelText('Callsign')).not.toBeOnTheScreen())
 
 describe('a new contact', () => {
-  it('takes its frequency from a band shortcut', async () => {
+  test('takes its frequency from a band shortcut', async () => {
     await renderNewForm({ previousValues: null })
 
     fireEvent.press(screen.getByRole('radio', { name: '70cm' }))
@@ -18,7 +18,7 @@ describe('a new contact', () => {
     expect(getField('Frequency (MHz)')).toHaveDisplayValue('430')
   })
 
-  it('shows the default reports of the chosen mode', async () => {
+  test('shows the default reports of the chosen mode', async () => {
     await renderNewForm()
     await pressButton(/^Frequency and mode/)
 
@@ -27,13 +27,13 @@ describe('a new contact', () => {
     expect(screen.getAllByPlaceholderText('59')).toHaveLength(2)
   })
 
-  it('warns about a frequency outside every band', async () => {
+  test('warns about a frequency outside every band', async () => {
     await renderNewForm({ previousValues: { frequencyMhz: '8.5' } })
 
     expect(screen.getByText(/^Outside the amateur bands/)).toBeOnTheScreen()
   })
 
-  it('shows a field’s error when it loses the focus', async () => {
+  test('shows a field’s error when it loses the focus', async () => {
     await renderNewForm()
     enterText('Grid', 'PM9')
 
@@ -42,7 +42,7 @@ describe('a new contact', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a locator like PM95 or PM95VQ.')
   })
 
-  it('unfolds the section of an invalid field on Save', async () => {
+  test('unfolds the section of an invalid field on Save', async () => {
     await renderNewForm()
     await pressButton(/^Equipment/)
     enterText('Power (W)', 'QRP')
@@ -53,7 +53,7 @@ describe('a new contact', () => {
     expect(screen.getByText(/^Enter watts/)).toBeOnTheScreen()
   })
 
-  it('fills the area code and an empty QTH from the picker', async () => {
+  test('fills the area code and an empty QTH from the picker', async () => {
     await renderNewForm()
     await pressButton('Find their city, county or ward')
     enterText('Search cities, counties and wards', 'はちおうじ')
@@ -64,7 +64,7 @@ describe('a new contact', () => {
     expect(getField('QTH')).toHaveDisplayValue('東京都八王子市')
   })
 
-  it('selects a preset that is added from the form', async () => {
+  test('selects a preset that is added from the form', async () => {
     await renderNewForm()
     await pressButton(/^Equipment/)
     await pressButton('Add radio')
@@ -76,7 +76,7 @@ describe('a new contact', () => {
     expect(await screen.findByRole('radio', { name: 'IC-705', checked: true })).toBeOnTheScreen()
   })
 
-  it.each(['Save', 'Save and next'])('is stored once after a double tap on %s', async (name) => {
+  test.each(['Save', 'Save and next'])('is stored once after a double tap on %s', async (name) => {
     const { listQsos } = await renderNewForm()
     enterText('Callsign', 'JA1ABC')
     const button = screen.getByRole('button', { name })
@@ -101,7 +101,7 @@ describe('a duplicate', () => {
     return app
   }
 
-  it('is stored after confirmation', async () => {
+  test('is stored after confirmation', async () => {
     const { listQsos } = await saveDuplicate()
 
     await pressButton('Save anyway')
@@ -110,7 +110,7 @@ describe('a duplicate', () => {
     expect(await listQsos()).toHaveLength(2)
   })
 
-  it('stays in the form after Cancel', async () => {
+  test('stays in the form after Cancel', async () => {
     const { listQsos } = await saveDuplicate()
 
     await pressButton('Cancel')
@@ -130,13 +130,13 @@ describe('a failed write', () => {
     return app
   }
 
-  it('keeps the contents of the form', async () => {
+  test('keeps the contents of the form', async () => {
     await saveOnFullStorage()
 
     expect(getField('Callsign')).toHaveDisplayValue('JA1ABC')
   })
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const { services, listQsos } = await saveOnFullStorage()
     services.database.setFault(null)
 
@@ -148,7 +148,7 @@ describe('a failed write', () => {
 })
 
 describe('Close', () => {
-  it('asks nothing about an untouched form', async () => {
+  test('asks nothing about an untouched form', async () => {
     await renderNewForm()
 
     await pressButton('Close')
@@ -156,7 +156,7 @@ describe('Close', () => {
     expect(await screen.findByText('No contacts yet')).toBeOnTheScreen()
   })
 
-  it('keeps the changes after Keep editing', async () => {
+  test('keeps the changes after Keep editing', async () => {
     await renderNewForm()
     enterText('Name', '山田')
 
@@ -166,7 +166,7 @@ describe('Close', () => {
     expect(getField('Name')).toHaveDisplayValue('山田')
   })
 
-  it('leaves no draft after Discard', async () => {
+  test('leaves no draft after Discard', async () => {
     await renderNewForm()
     enterText('Name', '山田')
 
@@ -179,7 +179,7 @@ describe('Close', () => {
 })
 
 describe('an unfinished contact, when Lookup starts one with another callsign', () => {
-  it.each([
+  test.each([
     ['Keep editing', 'JE3QRM'],
     ['Discard', 'VK2QRB']
   ])('%s leaves %s in the form', async (buttonName, expectedCallsign) => {
@@ -197,7 +197,7 @@ describe('an unfinished contact, when Lookup starts one with another callsign', 
 })
 
 describe('an edit', () => {
-  it('keeps imported values that the form would refuse', async () => {
+  test('keeps imported values that the form would refuse', async () => {
     const importedValues = { frequencyMhz: null, band: '40m', rstSent: '59+', datetimeUtc: '2026-01-05T23:30:45.000Z' }
     const { listQsos } = await renderEditForm({ qsos: [importedValues] })
 
@@ -208,7 +208,7 @@ describe('an edit', () => {
     expect(await listQsos()).toMatchObject([{ ...importedValues, name: '山田' }])
   })
 
-  it('takes the time in the displayed zone', async () => {
+  test('takes the time in the displayed zone', async () => {
     const { listQsos } = await renderEditForm({
       qsos: [{ datetimeUtc: '2026-01-05T23:30:00.000Z' }],
       actions: [updateDisplaySettings({ timeZone: 'JST' })]
@@ -222,13 +222,13 @@ describe('an edit', () => {
     expect(await listQsos()).toMatchObject([{ datetimeUtc: '2026-01-06T00:32:00.000Z' }])
   })
 
-  it('names a preset that no longer exists', async () => {
+  test('names a preset that no longer exists', async () => {
     await renderEditForm({ qsos: [{ radioPresetId: '0198c0de-0000-7000-8000-000000000001' }] })
 
     expect(screen.getByRole('button', { name: /^Equipment/ })).toHaveTextContent(/\(deleted preset\)/)
   })
 
-  it('restores a contact that was deleted while the form was open', async () => {
+  test('restores a contact that was deleted while the form was open', async () => {
     const { store, qsos, listQsos } = await renderEditForm({ qsos: [{}] })
     enterText('Name', '山田')
     await act(() => store.dispatch(qsoApi.endpoints.setQsoDeleted.initiate({ id: qsos[0].id, deleted: true })))

@@ -12,7 +12,7 @@ async function saveWithReturn(callsign) {
 }
 
 describe('Save and next', () => {
-  it('reports the callsign and today’s count', async () => {
+  test('reports the callsign and today’s count', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
 
     await saveWithReturn('JE3QRM')
@@ -20,7 +20,7 @@ describe('Save and next', () => {
     expect(screen.getByText('JE3QRM saved · 1 today')).toBeOnTheScreen()
   })
 
-  it('empties the other station’s fields', async () => {
+  test('empties the other station’s fields', async () => {
     await renderNewForm()
     enterText('Name', '田中')
 
@@ -30,7 +30,7 @@ describe('Save and next', () => {
     expect(getField('Name')).toHaveDisplayValue('')
   })
 
-  it('keeps the characters typed during the write for the next callsign', async () => {
+  test('keeps the characters typed during the write for the next callsign', async () => {
     await renderNewForm()
     enterText('Callsign', 'JE3QRM')
 
@@ -41,7 +41,7 @@ describe('Save and next', () => {
     expect(getField('Callsign')).toHaveDisplayValue('JH')
   })
 
-  it('keeps a typed date for the next contact', async () => {
+  test('keeps a typed date for the next contact', async () => {
     const { listQsos } = await renderNewForm()
     await pressButton(/^Date and time/)
     enterText('Date (UTC)', '20251103')
@@ -60,7 +60,7 @@ describe('Undo', () => {
     await screen.findByText('JE3QRM removed from your log')
   }
 
-  it('moves the contact from the log back into the form', async () => {
+  test('moves the contact from the log back into the form', async () => {
     const { listQsos } = await renderNewForm()
     await saveWithReturn('JE3QRM')
 
@@ -70,7 +70,7 @@ describe('Undo', () => {
     expect(getField('Callsign')).toHaveDisplayValue('JE3QRM')
   })
 
-  it('does not overwrite the next contact', async () => {
+  test('does not overwrite the next contact', async () => {
     await renderNewForm()
     await saveWithReturn('JE3QRM')
     enterText('Callsign', 'JH8')
@@ -82,7 +82,7 @@ describe('Undo', () => {
 })
 
 describe('a suggestion', () => {
-  it('is not applied without a tap', async () => {
+  test('is not applied without a tap', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
 
     enterText('Callsign', 'JA1ABC')
@@ -91,7 +91,7 @@ describe('a suggestion', () => {
     expect(getField('Name')).toHaveDisplayValue('')
   })
 
-  it('fills the callsign, name, QTH and area code on a tap', async () => {
+  test('fills the callsign, name, QTH and area code on a tap', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
     enterText('Callsign', 'bc')
 
@@ -103,7 +103,7 @@ describe('a suggestion', () => {
 })
 
 describe('the station line', () => {
-  it('shows the country and call area of a partial callsign', async () => {
+  test('shows the country and call area of a partial callsign', async () => {
     await renderNewForm()
 
     enterText('Callsign', 'jr6')
@@ -111,17 +111,22 @@ describe('the station line', () => {
     expect(await screen.findByText('Japan · Area 6')).toBeOnTheScreen()
   })
 
-  it.each(['1 QSO · last 5 Jan 2025', 'QSL sent', 'New on 40m'])('shows “%s” for the base callsign', async (label) => {
-    await renderNewForm({ qsos: [{ datetimeUtc: '2025-01-05T01:00:00.000Z', frequencyMhz: '14.06', qslSent: 'sent' }] })
+  test.each(['1 QSO · last 5 Jan 2025', 'QSL sent', 'New on 40m'])(
+    'shows “%s” for the base callsign',
+    async (label) => {
+      await renderNewForm({
+        qsos: [{ datetimeUtc: '2025-01-05T01:00:00.000Z', frequencyMhz: '14.06', qslSent: 'sent' }]
+      })
 
-    enterText('Callsign', 'JA1ABC/7')
+      enterText('Callsign', 'JA1ABC/7')
 
-    expect(await screen.findByRole('button', { name: '1 QSO · last 5 Jan 2025' })).toHaveTextContent(label, {
-      exact: false
-    })
-  })
+      expect(await screen.findByRole('button', { name: '1 QSO · last 5 Jan 2025' })).toHaveTextContent(label, {
+        exact: false
+      })
+    }
+  )
 
-  it.each([
+  test.each([
     ['New city', 'JR6QRZ', '4701'],
     ['New county', 'JA1QRA', '10002'],
     ['New ward', 'JA3QRG', '250101'],
@@ -135,7 +140,7 @@ describe('the station line', () => {
     expect(await screen.findByText(label)).toBeOnTheScreen()
   })
 
-  it('lists the earlier contacts on a tap', async () => {
+  test('lists the earlier contacts on a tap', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
     enterText('Callsign', 'JA1ABC/7')
 
@@ -146,7 +151,7 @@ describe('the station line', () => {
 })
 
 describe('the digit row', () => {
-  it('has a minus sign for a decibel report', async () => {
+  test('has a minus sign for a decibel report', async () => {
     await renderNewForm({ previousValues: { frequencyMhz: '7.041', mode: 'FT8' } })
     fireEvent(getField('Sent'), 'focus')
 
@@ -155,7 +160,7 @@ describe('the digit row', () => {
     expect(getField('Sent')).toHaveDisplayValue('-12')
   })
 
-  it('disappears with the keyboard', async () => {
+  test('disappears with the keyboard', async () => {
     await renderNewForm()
     fireEvent(getField('Callsign'), 'focus')
     const digitRow = screen.getByLabelText('Digit keys')
@@ -167,7 +172,7 @@ describe('the digit row', () => {
 })
 
 describe('typing a callsign', () => {
-  it('does not rewrite the text while the field has the focus', async () => {
+  test('does not rewrite the text while the field has the focus', async () => {
     await renderNewForm()
 
     enterText('Callsign', 'ja1a')
@@ -176,7 +181,7 @@ describe('typing a callsign', () => {
     expect(getField('Callsign')).toHaveDisplayValue('ja1a')
   })
 
-  it('passes the characters after Space to the report', async () => {
+  test('passes the characters after Space to the report', async () => {
     await renderNewForm()
 
     enterText('Callsign', 'JA1ABC 57')
@@ -185,7 +190,7 @@ describe('typing a callsign', () => {
     expect(getField('Sent')).toHaveDisplayValue('57')
   })
 
-  it('does not render the rest of the form again', async () => {
+  test('does not render the rest of the form again', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
     // Each render of a component gives its host elements new props objects.
     const listHostProps = () => [

@@ -27,7 +27,7 @@ async function listQsosWithPresetNames({ database, listQsos }) {
 }
 
 describe('writeExport', () => {
-  it.each(EXPORT_FORMATS)('omits a deleted contact from %s and from its count', async (format) => {
+  test.each(EXPORT_FORMATS)('omits a deleted contact from %s and from its count', async (format) => {
     const { store, qsos, callEndpoint, exportLog } = await openTransferStore({
       qsos: [{ callsign: 'JA1QRA' }, { callsign: 'JA2QRB' }]
     })
@@ -38,7 +38,7 @@ describe('writeExport', () => {
     expect(output.qsoCount).toBe(1)
   })
 
-  it.each([
+  test.each([
     ['UTC', ['JA2QRB', 'JA3QRC']],
     ['JST', ['JA1QRA', 'JA2QRB']]
   ])('takes a date range as whole days in %s', async (timeZone, expectedCallsigns) => {
@@ -53,18 +53,18 @@ describe('writeExport', () => {
     expect(await readCallsigns(output)).toEqual(expectedCallsigns)
   })
 
-  it('rejects ADIF without a subscription', async () => {
+  test('rejects ADIF without a subscription', async () => {
     const { exportLog } = await openTransferStore({ qsos: [{}] })
     await expect(exportLog({ format: 'adif' })).rejects.toMatchObject({ code: 'premiumRequired' })
   })
 
-  it('does not append to the file of an earlier export', async () => {
+  test('does not append to the file of an earlier export', async () => {
     const { exportLog } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'hamlog' })
     expect(await readCallsigns(await exportLog({ format: 'hamlog' }))).toEqual(['JA1ABC'])
   })
 
-  it('leaves no partial file when it is cancelled', async () => {
+  test('leaves no partial file when it is cancelled', async () => {
     const { store, services } = await openTransferStore({ qsos: [{}] })
     const result = store.dispatch(writeExport({ format: 'csv', timeZone: 'UTC' }, { signal: AbortSignal.abort() }))
     await expect(result).rejects.toMatchObject({ code: 'cancelled' })
@@ -73,14 +73,14 @@ describe('writeExport', () => {
 })
 
 describe('the CSV backup', () => {
-  it('restores every field on another device', async () => {
+  test('restores every field on another device', async () => {
     const source = await openTransferStore({ sampleQsoCount: 300 })
     const target = await openTransferStore()
     await target.importFile((await source.exportLog({ format: 'csv' })).files[0].bytes)
     expect(await listQsosWithPresetNames(target)).toEqual(await listQsosWithPresetNames(source))
   })
 
-  it('matches by id a contact that was edited after the backup', async () => {
+  test('matches by id a contact that was edited after the backup', async () => {
     const { qsos, callEndpoint, exportLog, importFile, listCallsigns } = await openTransferStore({ qsos: [{}] })
     const { files } = await exportLog({ format: 'csv' })
     await callEndpoint(qsoApi.endpoints.updateQso, { id: qsos[0].id, changes: { callsign: 'JA9XYZ' } })
@@ -88,7 +88,7 @@ describe('the CSV backup', () => {
     expect(await listCallsigns()).toEqual(['JA9XYZ'])
   })
 
-  it('restores a contact that was deleted after the backup', async () => {
+  test('restores a contact that was deleted after the backup', async () => {
     const { qsos, callEndpoint, exportLog, importFile, listQsos } = await openTransferStore({ qsos: [{}] })
     const { files } = await exportLog({ format: 'csv' })
     await callEndpoint(setQsoDeleted, { id: qsos[0].id, deleted: true })
@@ -96,14 +96,14 @@ describe('the CSV backup', () => {
     expect(await listQsos()).toMatchObject([{ id: qsos[0].id }])
   })
 
-  it('is split at the row limit of an import', async () => {
+  test('is split at the row limit of an import', async () => {
     const { exportLog } = await openTransferStore({ qsos: createDistinctRows(MAX_IMPORT_ROWS + 1) })
     const { files } = await exportLog({ format: 'csv' })
     const logs = await Promise.all(files.map((file) => readLog(file.bytes)))
     expect(logs.map((log) => log.rows.length)).toEqual([MAX_IMPORT_ROWS, 1])
   }, 240_000)
 
-  it('is split at the size limit of an import', async () => {
+  test('is split at the size limit of an import', async () => {
     const sourceFields = { adif: { NOTES: 'x'.repeat(53_000) } }
     const { exportLog } = await openTransferStore({
       qsos: createDistinctRows(1000).map((row) => ({ ...row, sourceFields }))
@@ -114,20 +114,20 @@ describe('the CSV backup', () => {
 })
 
 describe('export marks', () => {
-  it('are not set by writing a file alone', async () => {
+  test('are not set by writing a file alone', async () => {
     const { exportLog, countUnexported } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'hamlog' })
     expect(await countUnexported('hamlog')).toBe(1)
   })
 
-  it('apply to one format', async () => {
+  test('apply to one format', async () => {
     const { callEndpoint, exportLog, countUnexported } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'hamlog' })
     await callEndpoint(markExported, 'hamlog')
     expect([await countUnexported('hamlog'), await countUnexported('csv')]).toEqual([0, 1])
   })
 
-  it('leave an older contact that arrived during the share for the next export', async () => {
+  test('leave an older contact that arrived during the share for the next export', async () => {
     const { callEndpoint, exportLog } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'hamlog' })
     await callEndpoint(createQso, createQsoInput({ callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' }))
@@ -135,19 +135,19 @@ describe('export marks', () => {
     expect(await readCallsigns(await exportLog({ format: 'hamlog', isUnexportedOnly: true }))).toEqual(['JA2OLD'])
   })
 
-  it('are set by an import for both added and matched contacts', async () => {
+  test('are set by an import for both added and matched contacts', async () => {
     const { importFile, countUnexported } = await openTransferStore({ qsos: [{}] })
     await importFile(createHamlogText([{}, { callsign: 'JA2QRB' }]))
     expect([await countUnexported('hamlog'), await countUnexported('csv')]).toEqual([0, 2])
   })
 
-  it('are not set by an import for a match in another mode', async () => {
+  test('are not set by an import for a match in another mode', async () => {
     const { importFile, countUnexported } = await openTransferStore({ qsos: [{}] })
     await importFile(createHamlogText([{ mode: 'SSB' }]))
     expect(await countUnexported('hamlog')).toBe(1)
   })
 
-  it('of a deleted contact do not affect the counts', async () => {
+  test('of a deleted contact do not affect the counts', async () => {
     const { qsos, callEndpoint, exportLog } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'csv' })
     await callEndpoint(markExported, 'csv')

@@ -24,20 +24,20 @@ function addPageListener({ database: driver }, listener) {
 }
 
 describe('importLog', () => {
-  it('reports added, skipped and failed rows', async () => {
+  test('reports added, skipped and failed rows', async () => {
     const { importFile } = await openTransferStore({ qsos: [{}] })
     const report = await importFile(createHamlogText([{}, { callsign: 'JA2QRB' }, { callsign: 'JA3QRC', date: '' }]))
     expect(getCounts(report)).toEqual({ added: 1, skipped: 1, failed: 1 })
   })
 
-  it('skips every row when a file is imported twice', async () => {
+  test('skips every row when a file is imported twice', async () => {
     const { importFile } = await openTransferStore()
     const text = createHamlogText(createDistinctRows(2))
     await importFile(text)
     expect(getCounts(await importFile(text))).toEqual({ added: 0, skipped: 2, failed: 0 })
   })
 
-  it.each([
+  test.each([
     ['2026-01-05T00:57:59.000Z', 0],
     ['2026-01-05T00:58:00.000Z', 1],
     ['2026-01-05T01:02:00.000Z', 1],
@@ -47,25 +47,25 @@ describe('importLog', () => {
     expect((await importFile(createHamlogText([{}]))).skippedRows).toHaveLength(skippedCount)
   })
 
-  it('skips the duplicate of a portable callsign', async () => {
+  test('skips the duplicate of a portable callsign', async () => {
     const { importFile } = await openTransferStore({ qsos: [{ callsign: 'JA1ABC/7' }] })
     expect((await importFile(createHamlogText([{ callsign: 'JA1ABC/7' }]))).skippedRows).toHaveLength(1)
   })
 
-  it('treats a frequency and its band name in one file as duplicates', async () => {
+  test('treats a frequency and its band name in one file as duplicates', async () => {
     const { importFile } = await openTransferStore()
     const report = await importFile(createHamlogText([{ frequency: '1295.1200' }, { frequency: '1200' }]))
     expect(getCounts(report)).toEqual({ added: 1, skipped: 1, failed: 0 })
   })
 
-  it('skips a contact that was stored after the preview', async () => {
+  test('skips a contact that was stored after the preview', async () => {
     const { store, previewFile, callEndpoint } = await openTransferStore()
     const preview = await previewFile(createHamlogText([{}]))
     await callEndpoint(qsoApi.endpoints.createQso, createQsoInput())
     expect(getCounts(await store.dispatch(importLog({ preview })))).toEqual({ added: 0, skipped: 1, failed: 0 })
   })
 
-  it.each([
+  test.each([
     [true, 'queued'],
     [false, 'no']
   ])('with queueUnsentCards %s, stores an unsent card as %s', async (queueUnsentCards, qslSent) => {
@@ -74,7 +74,7 @@ describe('importLog', () => {
     expect(await listQsos()).toMatchObject([{ qslRoute: 'bureau', qslSent }])
   })
 
-  it('adds nothing if it is cancelled after a page was written', async () => {
+  test('adds nothing if it is cancelled after a page was written', async () => {
     const { store, services, previewFile, listQsos } = await openTransferStore()
     const preview = await previewFile(createHamlogText(createDistinctRows(TASK_PAGE_SIZE + 1)))
     const controller = new AbortController()
@@ -84,7 +84,7 @@ describe('importLog', () => {
     expect(await listQsos()).toEqual([])
   })
 
-  it('adds nothing if the disk fills after a page was written', async () => {
+  test('adds nothing if the disk fills after a page was written', async () => {
     const { services, importFile, listQsos } = await openTransferStore()
     addPageListener(services, () => services.database.setFault('diskFull'))
     await expect(importFile(createHamlogText(createDistinctRows(TASK_PAGE_SIZE + 1)))).rejects.toThrow('disk is full')
@@ -93,7 +93,7 @@ describe('importLog', () => {
 })
 
 describe('addRowsWithDifferentMode', () => {
-  it('adds only the skipped rows whose mode differs', async () => {
+  test('adds only the skipped rows whose mode differs', async () => {
     const { store, importFile, listQsos } = await openTransferStore({ qsos: [{}] })
     const report = await importFile(createHamlogText([{}, { mode: 'SSB', time: '10:01J' }]))
     const updatedReport = await store.dispatch(addRowsWithDifferentMode(report))
@@ -101,7 +101,7 @@ describe('addRowsWithDifferentMode', () => {
     expect((await listQsos()).map((qso) => qso.mode)).toEqual(['CW', 'SSB'])
   })
 
-  it('is not offered again for a row that it has added', async () => {
+  test('is not offered again for a row that it has added', async () => {
     const { store, importFile } = await openTransferStore()
     const text = createHamlogText([{}, { mode: 'SSB' }])
     await store.dispatch(addRowsWithDifferentMode(await importFile(text)))
@@ -111,14 +111,14 @@ describe('addRowsWithDifferentMode', () => {
 })
 
 describe('undoImport', () => {
-  it('removes the imported contacts and no others', async () => {
+  test('removes the imported contacts and no others', async () => {
     const { store, importFile, listCallsigns } = await openTransferStore({ qsos: [{}] })
     const report = await importFile(createHamlogText([{ mode: 'SSB' }, { callsign: 'JA2QRB' }]))
     await store.dispatch(undoImport(await store.dispatch(addRowsWithDifferentMode(report))))
     expect(await listCallsigns()).toEqual(['JA1ABC'])
   })
 
-  it('leaves a newer tombstone for sync', async () => {
+  test('leaves a newer tombstone for sync', async () => {
     const { store, database, importFile, listQsos } = await openTransferStore()
     const report = await importFile(createHamlogText([{}]))
     const [importedQso] = await listQsos()
@@ -127,7 +127,7 @@ describe('undoImport', () => {
     expect(Date.parse(tombstone.updatedAt)).toBeGreaterThan(Date.parse(importedQso.updatedAt))
   })
 
-  it('removes a preset that the import created', async () => {
+  test('removes a preset that the import created', async () => {
     const { store, database, importFile } = await openTransferStore()
     const report = await importFile(CSV_WITH_RADIO)
     expect(await listPresets(database)).toHaveLength(1)
@@ -135,7 +135,7 @@ describe('undoImport', () => {
     expect(await listPresets(database)).toEqual([])
   })
 
-  it('retains a created preset that another contact now uses', async () => {
+  test('retains a created preset that another contact now uses', async () => {
     const { store, database, importFile, callEndpoint } = await openTransferStore()
     const report = await importFile(CSV_WITH_RADIO)
     await callEndpoint(qsoApi.endpoints.createQso, createQsoInput({ radioPresetId: report.addedPresetIds[0] }))
@@ -143,7 +143,7 @@ describe('undoImport', () => {
     expect(await listPresets(database)).toMatchObject([{ name: 'FT-818' }])
   })
 
-  it('lets the same file be imported again', async () => {
+  test('lets the same file be imported again', async () => {
     const { store, importFile } = await openTransferStore()
     await store.dispatch(undoImport(await importFile(createHamlogText([{}]))))
     expect((await importFile(createHamlogText([{}]))).addedQsoIds).toHaveLength(1)

@@ -5,25 +5,25 @@ import { openTransferStore } from '../../../test/openTransferStore.js'
 import { readImportFile } from './previewActions.js'
 
 describe('readImportFile', () => {
-  it('joins the chunks of a long file', async () => {
+  test('joins the chunks of a long file', async () => {
     const { store } = await openTransferStore()
     const bytes = Buffer.from(createHamlogText(createDistinctRows(3000)))
     expect(bytes.equals(await store.dispatch(readImportFile({ size: bytes.length, bytes })))).toBe(true)
   })
 
-  it('refuses an oversized file without reading it', async () => {
+  test('refuses an oversized file without reading it', async () => {
     const { store } = await openTransferStore()
     const result = store.dispatch(readImportFile({ size: MAX_IMPORT_BYTES + 1 }))
     await expect(result).rejects.toMatchObject({ code: 'fileTooLarge' })
   })
 
-  it('refuses an oversized file whose size was unknown', async () => {
+  test('refuses an oversized file whose size was unknown', async () => {
     const { store } = await openTransferStore()
     const result = store.dispatch(readImportFile({ size: null, bytes: Buffer.alloc(MAX_IMPORT_BYTES + 1) }))
     await expect(result).rejects.toMatchObject({ code: 'fileTooLarge' })
   })
 
-  it('rejects a file that ends before its stated size', async () => {
+  test('rejects a file that ends before its stated size', async () => {
     const { store } = await openTransferStore()
     const result = store.dispatch(readImportFile({ size: 100, bytes: Buffer.alloc(99) }))
     await expect(result).rejects.toMatchObject({ code: 'fileTruncated' })
@@ -31,7 +31,7 @@ describe('readImportFile', () => {
 })
 
 describe('previewImport', () => {
-  it('writes nothing', async () => {
+  test('writes nothing', async () => {
     const { previewFile, listQsos } = await openTransferStore()
     const { plan } = await previewFile(createHamlogText([{}]))
     expect(plan.newRows).toHaveLength(1)

@@ -38,7 +38,7 @@ async function listCachedCallsigns() {
 }
 
 describe('device cache', () => {
-  it.each([
+  test.each([
     [6.9, 'member'],
     [7.1, 'nonMember']
   ])('after %s days, shows a station that has left JARL as %s', async (dayCount, expectedStatus) => {
@@ -48,7 +48,7 @@ describe('device cache', () => {
     expect(await getMemberStatus('JA1ABC')).toBe(expectedStatus)
   })
 
-  it.each([
+  test.each([
     ['a partial result', 'JA5QRL'],
     ['a failure', 'JA9QRT'],
     ['an unknown callsign', 'JA2QRM']
@@ -57,7 +57,7 @@ describe('device cache', () => {
     expect(await listCachedCallsigns()).toEqual([])
   })
 
-  it.each([
+  test.each([
     ['JA0QRH', 1, null],
     ['JR6QRZ', 1, null],
     ['JH3QRA', 0, 'JA3QRG']
@@ -67,7 +67,7 @@ describe('device cache', () => {
     expect(rows).toEqual([{ bureauMayNotForward, forwardingCallsign }])
   })
 
-  it('deletes expired entries unless a card to the station is queued', async () => {
+  test('deletes expired entries unless a card to the station is queued', async () => {
     await device.callEndpoint(qsoApi.endpoints.createQso, createQsoInput({ callsign: 'JA0QRH/1' }))
     await lookUpStation('JA0QRH')
     await lookUpStation('JA1ABC')
@@ -76,35 +76,35 @@ describe('device cache', () => {
     expect(await listCachedCallsigns()).toEqual(['JA0QRH', 'JA3QRG'])
   })
 
-  it('returns the result although it cannot be stored', async () => {
+  test('returns the result although it cannot be stored', async () => {
     await device.database.query('PRAGMA query_only = ON')
     expect(await getMemberStatus('JA1ABC')).toBe('member')
   })
 })
 
 describe('lookUpStation', () => {
-  it('turns a 404 into an unknown membership', async () => {
+  test('turns a 404 into an unknown membership', async () => {
     expect(await getMemberStatus('JA2QRM')).toBe('unknown')
   })
 
-  it('does not take the 404 of a wrong API_URL for an unknown callsign', async () => {
+  test('does not take the 404 of a wrong API_URL for an unknown callsign', async () => {
     device = await openTestStore({ config: { apiUrl: `${server.url}/wrong` } })
     expect(await lookUpStation('JA1ABC')).toEqual({ entry: null, errorCode: 'routeNotFound' })
   })
 
-  it('offers the cached entry while offline', async () => {
+  test('offers the cached entry while offline', async () => {
     const { entry } = await lookUpStation('JA1ABC')
     expect(await lookUpStation('JA1ABC', { isOnline: false })).toMatchObject({ entry, errorCode: 'offline' })
   })
 
-  it('offers an expired entry if no source answers', async () => {
+  test('offers an expired entry if no source answers', async () => {
     const { result } = (await lookUpStation('JA1ABC')).entry
     await setCacheAge(8)
     await changeStation({ callsign: 'JA1ABC', micFault: 'serverError', jarlFault: 'serverError' })
     expect(await lookUpStation('JA1ABC')).toMatchObject({ entry: { result }, errorCode: 'lookupUnavailable' })
   })
 
-  it('does not keep a saved contact out of the lists while it is pending', async () => {
+  test('does not keep a saved contact out of the lists while it is pending', async () => {
     const { countStationQsos, createQso } = qsoApi.endpoints
     await device.store.dispatch(countStationQsos.initiate('JA1ABC'))
     const resumeResponses = server.mic.pauseResponses()
@@ -119,7 +119,7 @@ describe('lookUpStation', () => {
 })
 
 describe('refreshStation', () => {
-  it('bypasses the caches of the device and the server', async () => {
+  test('bypasses the caches of the device and the server', async () => {
     await lookUpStation('JA1ABC')
     server.setStation({ callsign: 'JA1ABC', jarlResult: '×' })
     await server.pool.query("UPDATE lookup_cache SET fetched_at = now() - interval '1 hour'")
@@ -127,14 +127,14 @@ describe('refreshStation', () => {
     expect(await getMemberStatus('JA1ABC')).toBe('nonMember')
   })
 
-  it('keeps the complete entry if a source fails', async () => {
+  test('keeps the complete entry if a source fails', async () => {
     await lookUpStation('JA1ABC')
     await changeStation({ callsign: 'JA1ABC', jarlFault: 'changedPage' })
     await expect(refreshStation('JA1ABC')).rejects.toMatchObject({ code: 'lookupUnavailable' })
     expect(await getMemberStatus('JA1ABC')).toBe('member')
   })
 
-  it('deletes the entry of a station that no longer exists', async () => {
+  test('deletes the entry of a station that no longer exists', async () => {
     await lookUpStation('JA1ABC')
     await changeStation({ callsign: 'JA1ABC', licenses: [], jarlResult: '×' })
     await refreshStation('JA1ABC')
@@ -150,18 +150,18 @@ describe('recent lookups', () => {
     return device.callEndpoint(listRecentLookups)
   }
 
-  it('moves a repeated callsign to the top', async () => {
+  test('moves a repeated callsign to the top', async () => {
     const rows = await addAndList(['JA1ABC', 'W1AW', 'JA1ABC'])
     expect(rows.map((row) => row.callsign)).toEqual(['JA1ABC', 'W1AW'])
   })
 
-  it('drops the oldest beyond the limit', async () => {
+  test('drops the oldest beyond the limit', async () => {
     const callsigns = Array.from({ length: MAX_RECENT_LOOKUP_COUNT + 1 }, (value, index) => `W${index}AW`)
     const rows = await addAndList(callsigns)
     expect(rows.map((row) => row.callsign)).toEqual(callsigns.slice(1).reverse())
   })
 
-  it('includes the cached address', async () => {
+  test('includes the cached address', async () => {
     await lookUpStation('JA1ABC')
     expect(await addAndList(['JA1ABC'])).toEqual([{ callsign: 'JA1ABC', address: '東京都千代田区' }])
   })
