@@ -10,6 +10,8 @@ const INSPECTED_ROW_COUNT = 30
 const MAX_INSPECTED_CELL_COUNT = 500
 const MIN_DATA_CELL_COUNT = 3
 const ADIF_TAG_PATTERN = /<(?:eoh|\w{1,80}:\d{1,9}(?::\w)?)>/i
+const HAMLOG_FIELDS =
+  'callsign date time rstSent rstRcvd frequencyMhz mode theirAreaCode theirGrid qslRoute name theirQth'.split(' ')
 
 // Stricter than `validateCallsign`, which also accepts product codes and the like.
 const TYPICAL_CALLSIGN_PATTERN = /^(?:[A-Z\d]{1,4}\/)?(?:[A-Z]{1,2}|\d[A-Z]|[A-Z]\d)\d[A-Z]{1,4}(?:\/[A-Z\d]{1,4})*$/
@@ -27,8 +29,13 @@ function findNamedHeader(records) {
   let header = null
   let maxFieldCount = 1
   for (const record of records) {
+    if (isContactRow(record.cells)) {
+      // A title can have a callsign and a date too. Below a header, such a row is the first contact.
+      if (header) break
+      continue
+    }
     const fields = new Set(record.cells.map(findHeaderField).filter(Boolean))
-    if (fields.has('callsign') && fields.size > maxFieldCount && !isContactRow(record.cells)) {
+    if (fields.has('callsign') && fields.size > maxFieldCount) {
       header = record
       maxFieldCount = fields.size
     }
@@ -48,11 +55,20 @@ function detectZlogLayout(records) {
   return { isCertain: true, firstLine, headers: header?.cells ?? [] }
 }
 
+/** Tests whether `headerCells` name one of HAMLOG's fields at another index, counted from the callsign. */
+function hasMovedHamlogColumn(headerCells) {
+  const fields = headerCells.map(findHeaderField)
+  return fields
+    .slice(fields.indexOf('callsign'))
+    .slice(0, HAMLOG_FIELDS.length)
+    .some((field, index) => HAMLOG_FIELDS.includes(field) && field !== HAMLOG_FIELDS[index])
+}
+
 function detectHamlogLayout(records, isChosen) {
   if (!records.some((record) => hasHamlogShape(record.cells))) return null
   const header = findNamedHeader(records)
   const isCertain = records.some((record) => isCertainHamlogRow(record.cells))
-  if (header && !isCertain && !isChosen) return null
+  if (header && !isChosen && (!isCertain || hasMovedHamlogColumn(header.cells))) return null
   return { isCertain, firstLine: header ? header.line + 1 : findFirstTableLine(records) }
 }
 
@@ -78,19 +94,24 @@ const CSV_DETECTORS = [
   ['generic-csv', detectGenericLayout]
 ]
 
-function detectCsvLayout(text, chosenFormat) {
-  const newline = /\r\n?|\n/.exec(text)?.[0] === '\r' ? '\r' : '\n'
-  for (const delimiter of DELIMITERS.filter((candidate) => text.includes(candidate))) {
-    const records = parseFirstRecords(text, { delimiter, newline }, INSPECTED_ROW_COUNT).filter(
-      (record) => record.cells.length <= MAX_INSPECTED_CELL_COUNT
-    )
-    for (const [format, detectFormatLayout] of CSV_DETECTORS) {
-      if (chosenFormat && chosenFormat !== format) continue
-      const layout = detectFormatLayout(records, Boolean(chosenFormat))
-      if (layout) return { ...layout, format, delimiter, newline }
-    }
+function detectDelimitedLayout(text, delimiter, chosenFormat) {
+  const records = parseFirstRecords(text, delimiter, INSPECTED_ROW_COUNT).filter(
+    (record) => record.cells.length <= MAX_INSPECTED_CELL_COUNT
+  )
+  for (const [format, detectFormatLayout] of CSV_DETECTORS) {
+    if (chosenFormat && chosenFormat !== format) continue
+    const layout = detectFormatLayout(records, Boolean(chosenFormat))
+    if (layout) return { ...layout, format, delimiter }
   }
   return null
+}
+
+/** A comma in the remarks of a tab-separated file can also give a layout, but not a certain one. */
+function detectCsvLayout(text, chosenFormat) {
+  const layouts = DELIMITERS.filter((delimiter) => text.includes(delimiter))
+    .map((delimiter) => detectDelimitedLayout(text, delimiter, chosenFormat))
+    .filter(Boolean)
+  return layouts.find((layout) => layout.isCertain) ?? layouts[0] ?? null
 }
 
 /** Tests whether the first ADIF tag, at `tagIndex`, may be part of a cell in a CSV file. */
@@ -103,7 +124,7 @@ function mayBeInsideCell(text, tagIndex) {
 
 /**
  * Returns the `format` of the file that starts with `headText`, or null if it is no log or not in `chosenFormat`.
- * A CSV layout also has `delimiter`, `newline`, the `firstLine` of its data and, except for HAMLOG, `headers`.
+ * A CSV layout also has `delimiter`, the `firstLine` of its data and, except for HAMLOG, `headers`.
  */
 export function detectLayout(headText, chosenFormat) {
   const tagIndex = headText.search(ADIF_TAG_PATTERN)

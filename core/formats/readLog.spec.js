@@ -127,3 +127,19 @@ test.each([2, 5000])('an unclosed quote loses none of the %i following rows', as
   const { rows } = await readLogContent(formatHamlogRow({ name: '"Taro' }) + formatHamlogRow().repeat(rowCount))
   expect(rows.map((row) => row.line)).toEqual(Array.from({ length: rowCount + 1 }, (_, index) => index + 1))
 })
+
+test('two stray quotes do not enclose the rows between them', async () => {
+  const text = formatHamlogRow({ name: '"Taro' }) + formatHamlogRow() + formatHamlogRow({ remarks1: 'dish 12"' })
+  expect(await readQsos(text)).toMatchObject([{ name: '"Taro' }, { name: null }, { remarks: 'dish 12"' }])
+})
+
+test.each([
+  ['LF', '\n', '\r'],
+  ['CR', '\r', '\r\n']
+])('rows with another line ending follow a first row that ends in %s', async (_name, firstEnding, laterEnding) => {
+  const row = formatHamlogRow({ remarks1: '"a\nb"' }).trimEnd()
+  const { rows } = await readLogContent(row + firstEnding + (row + laterEnding).repeat(3000))
+  expect(rows.map(({ line, qso }) => [line, qso.remarks])).toEqual(
+    Array.from({ length: 3001 }, (_, index) => [2 * index + 1, 'a\nb'])
+  )
+})

@@ -53,3 +53,9 @@ test.each([
 test('an ordinary row needs no source fields', async () => {
   expect(await readQsos(formatHamlogRow({ qsl: 'J**', remarks1: 'TNX' }))).toMatchObject([{ sourceFields: null }])
 })
+
+test('a table whose header shows that columns were deleted is read by that header', async () => {
+  const header = 'Call,Date,Time,His,My,Freq,Mode,QSL,Name,QTH,Remarks1,Remarks2'
+  const qsos = await readQsos(`${header}\nJA1QRA,2026/1/5,10:00J,59,59,7.1,SSB,J,太郎,八王子市,,`)
+  expect(qsos).toMatchObject([{ datetimeUtc: '2026-01-05T01:00:00.000Z', name: '太郎', theirAreaCode: null }])
+})
