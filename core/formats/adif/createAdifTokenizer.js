@@ -35,6 +35,7 @@ function parseSpecifier(text) {
 /**
  * Splits ADIF text, written in pieces of any size, into `records` of `{ line, tags, otherTags, sourceLength }`.
  * `tags` holds the non-blank values that fields are read from, and `otherTags` those that have no field, by upper-case name.
+ * A record `isIncomplete` if the file ends inside one of its values, or if another contact starts before its <EOR>.
  */
 export function createAdifTokenizer(encoding) {
   const records = []
@@ -56,7 +57,7 @@ export function createAdifTokenizer(encoding) {
   function startRecord(text, index) {
     countLinesBefore(text, index)
     recordOffset = pendingOffset + index
-    return { line, tags: { ...EMPTY_TAGS }, otherTags: {}, sourceLength: 0 }
+    return { line, tags: { ...EMPTY_TAGS }, otherTags: {}, sourceLength: 0, isIncomplete: false }
   }
 
   function addRecord(record, endIndex) {
@@ -99,9 +100,11 @@ export function createAdifTokenizer(encoding) {
         ) {
           valueEnd = findValueEnd(text, valueStart, length, isOwnExport ? null : encoding)
           nextTagStart = text.indexOf('<', valueEnd)
+          if (valueEnd > text.length) record.isIncomplete = true
         }
         const value = length === 0 ? '' : text.slice(valueStart, valueEnd).trim()
         if (value) {
+          if (name === 'CALL' && (record.tags.CALL ?? value) !== value) record.isIncomplete = true
           if (specifier.isRead) record.tags[name] = value
           if (specifier.isKept) record.otherTags[name] = value
         }
@@ -109,6 +112,8 @@ export function createAdifTokenizer(encoding) {
         if (record) addRecord(record, tagStart)
         record = null
       } else if (name === 'EOH') {
+        // In joined files, a header can follow a contact that lacks its <EOR>.
+        if (record?.tags.CALL && record.tags.QSO_DATE) addRecord({ ...record, isIncomplete: true }, tagStart)
         isOwnExport = record?.otherTags.PROGRAMID === PROGRAM_ID
         record = null
       }

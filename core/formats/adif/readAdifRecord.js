@@ -3,6 +3,7 @@ import { findCountry } from '../../countries/countryTable.js'
 import { JAPAN_DXCC, resolveCountry } from '../../countries/resolveCountry.js'
 import { memoizeByText } from '../../memoize.js'
 import { buildQso } from '../../qsos/buildQso.js'
+import { RowFailure } from '../errors.js'
 import { buildSourceFields } from '../sourceFields.js'
 import { readAreaCode } from '../values/areaCodes.js'
 import { readCallsign } from '../values/callsigns.js'
@@ -113,7 +114,8 @@ export function readAdifFields(tags) {
 }
 
 /** Converts a record of `createAdifTokenizer` to `{ qso, radioName, antennaName }`, or throws a `RowFailure`. */
-export function readAdifRecord({ tags, otherTags }) {
+export function readAdifRecord({ tags, otherTags, isIncomplete }) {
+  if (isIncomplete) throw new RowFailure('recordIncomplete')
   const qso = buildQso(readAdifFields(tags))
   addInexactTags(otherTags, tags, qso)
   qso.sourceFields = buildSourceFields('adif', otherTags)

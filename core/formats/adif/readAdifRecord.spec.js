@@ -1,4 +1,4 @@
-import { formatAdifRecord, readQsos } from '../../../test/logFiles.js'
+import { formatAdifRecord, readLogContent, readQsos } from '../../../test/logFiles.js'
 
 const START = '<CALL:6>JA1QRA <QSO_DATE:8>20260105 <TIME_ON:4>0100 '
 
@@ -30,6 +30,14 @@ describe('syntax', () => {
     ['a last record without <EOR>', START]
   ])('accepts %s', async (_name, text) => {
     expect(await readQsos(text)).toMatchObject([{ callsign: 'JA1QRA', sourceFields: null }])
+  })
+
+  test.each([
+    ['a file that ends inside a value', '<QSO_DATE:8>20260105 <CALL:6>JA1Q'],
+    ['two contacts without <EOR> between them', START + formatAdifRecord({ CALL: 'JA1QRB' })],
+    ['a header after a contact without <EOR>', `${START}Export <EOH>`]
+  ])('reports %s', async (_name, text) => {
+    expect(await readLogContent(text)).toMatchObject({ rows: [], failures: [{ line: 1, reason: 'recordIncomplete' }] })
   })
 })
 
