@@ -34,3 +34,10 @@ test('a damaged sourceFields cell is kept as text', async () => {
   const [qso] = await readQsos(text.replace('}}', ''))
   expect(qso.sourceFields).toEqual({ csv: { sourceFields: '{"adif":{"CQZ":"25"' } })
 })
+
+test('a card date that Excel rewrote in an unknown order is kept as text', async () => {
+  const { text } = exportLog('csv', [createStoredQso({ qslRcvd: true, qslRcvdDate: '2026-02-01' })])
+  expect(await readQsos(text.replace(',2026-02-01,', ',01.02.26,'))).toMatchObject([
+    { qslRcvd: true, qslRcvdDate: null, sourceFields: { csv: { qslRcvdDate: '01.02.26' } } }
+  ])
+})

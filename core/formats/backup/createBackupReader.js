@@ -7,6 +7,7 @@ import { getHeaderName } from '../csv/getHeaderName.js'
 import { readQslCells } from '../generic/readQslCells.js'
 import { readStationCells } from '../generic/readStationCells.js'
 import { readCallsign } from '../values/callsigns.js'
+import { DATE_ORDERS } from '../values/dates.js'
 import { parseBand, parseFrequency } from '../values/frequencies.js'
 import { parseMode } from '../values/modes.js'
 import { parsePosition } from '../values/positions.js'
@@ -16,7 +17,6 @@ import { BACKUP_HEADERS } from './backupColumns.js'
 const IDENTIFYING_HEADERS = ['id', 'callsign', 'datetimeUtc', 'sourceFields']
 const HEADERS_BY_NAME = new Map(BACKUP_HEADERS.map((header) => [getHeaderName(header), header]))
 const TIMESTAMP_OPTIONS = { timeZone: 'UTC' }
-const DATE_ORDERS = ['YMD']
 
 function findBackupHeader(cell) {
   return HEADERS_BY_NAME.get(getHeaderName(cell))

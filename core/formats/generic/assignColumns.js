@@ -1,4 +1,5 @@
 import { isDateText } from '../values/dates.js'
+import { removeEpochDate } from './createRestorers.js'
 import { findHeaderField, isVagueHeader } from './headerNames.js'
 
 const SAMPLED_ROW_COUNT = 50
@@ -28,7 +29,8 @@ function releaseVagueColumns(columns) {
 function resolveDateAndTime(columns) {
   const dateColumns = columns.filter((column) => column.field === 'date')
   const timeColumn = columns.find((column) => column.field === 'time')
-  const holdsDateAndTime = (column) => column.samples.some((sample) => sample.includes(':') && isDateText(sample))
+  const holdsDateAndTime = (column) =>
+    column.samples.some((sample) => sample.includes(':') && isDateText(removeEpochDate(sample)))
   const timestampColumn = (timeColumn ? [timeColumn] : dateColumns).find(holdsDateAndTime)
   if (!timestampColumn) return
   for (const column of dateColumns) column.field = null

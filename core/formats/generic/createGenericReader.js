@@ -1,6 +1,8 @@
 import { normalizeText } from '../../text.js'
 import { createCellCollector } from '../csv/createCellCollector.js'
+import { restoreInteger } from '../values/numbers.js'
 import { assignColumns } from './assignColumns.js'
+import { createBandRestorer, createDateRestorer, createTimeRestorer } from './createRestorers.js'
 import { inferDateOrder } from './inferDateOrder.js'
 import { readGenericRow } from './readGenericRow.js'
 
@@ -23,19 +25,6 @@ function listFrequencyUnits(header) {
   return unit ? [unit] : ['hz', 'khz', 'mhz']
 }
 
-/** Tests for `HHMMSS` times whose leading zeros a spreadsheet dropped, so that `500` is 00:05:00. */
-function hasUnpaddedSeconds(timeTexts) {
-  const longTimeCount = timeTexts.filter((text) => /^[1-9]\d{4,5}$/.test(text)).length
-  return longTimeCount > timeTexts.length / 2 && !timeTexts.some((text) => /^0\d/.test(text))
-}
-
-/** Returns the unit of a band column in which `10` or `10M` could be metres or MHz: `m`, `MHz` or null. */
-function inferBandUnit(bandTexts) {
-  const distinctTexts = [...new Set(bandTexts)]
-  if (distinctTexts.some((text) => /^(160|80|40|30|20|17|15|12|6|2)m?$/i.test(text))) return 'm'
-  return distinctTexts.some((text) => /^(3\.5|7|14|18|21|24|28|50|144|430)m?$/i.test(text)) ? 'MHz' : null
-}
-
 /** Returns the `table` that the preview shows for a generic CSV, and the `readRecord` function for its rows. */
 export async function createGenericReader(headerCells, records, options) {
   const headers = headerCells.map((header) => header.trim())
@@ -49,10 +38,14 @@ export async function createGenericReader(headerCells, records, options) {
     return column ? records.map(({ cells }) => cells[column.index]?.trim()).filter(Boolean) : []
   }
 
-  const { dateOrders, dateQuestion } = await inferDateOrder(records, findColumn('date')?.index, options.finishStep)
-  const timeTexts = await listTexts(findColumn('time') ? 'time' : 'date')
+  const restoreDate = createDateRestorer(await listTexts('date'))
+  const restoreTime = createTimeRestorer(await listTexts('time'))
+  const dateColumn = { index: findColumn('date')?.index, restoreDate }
+  const { dateOrders, dateQuestion } = await inferDateOrder(records, dateColumn, options.finishStep)
+  const [timeField, restoreText] = findColumn('time') ? ['time', restoreTime] : ['date', restoreDate]
+  const timeTexts = await listTexts(timeField)
   const hasOwnZones =
-    (timeTexts.length > 0 && timeTexts.every((text) => OWN_ZONE_PATTERN.test(text.slice(-20)))) ||
+    (timeTexts.length > 0 && timeTexts.every((text) => OWN_ZONE_PATTERN.test(restoreText(text).slice(-20)))) ||
     (await listTexts('timeZone')).length === records.length
 
   const rowOptions = {
@@ -60,8 +53,10 @@ export async function createGenericReader(headerCells, records, options) {
     isDateOrderOpen: Boolean(dateQuestion && !options.dateOrder),
     timeZone: options.timeZone ?? suggestTimeZone(getHeader('time'), getHeader('date')),
     frequencyUnits: listFrequencyUnits(getHeader('frequencyMhz')),
-    bandUnit: inferBandUnit(await listTexts('band')),
-    hasSeconds: hasUnpaddedSeconds(await listTexts('time'))
+    restoreDate,
+    restoreTime,
+    restoreBand: createBandRestorer((await listTexts('band')).map(restoreInteger)),
+    restoreFrequency: createBandRestorer(await listTexts('frequencyMhz'))
   }
 
   const fields = []

@@ -1,26 +1,32 @@
 import { getHeaderName } from '../csv/getHeaderName.js'
 
 const MAX_HEADER_LENGTH = 60
+const NOTE_PATTERN = /[([（［].*[)\]）］]/
+const THEIR_FIELD_PATTERN = /^(callsign|name|their)/
+const MY_OWNER_NAMES = ['my', 'mine', 'me', '自局', '自分', '当局', '自']
+const OWNER_NAMES = [...MY_OWNER_NAMES, 'his', 'their', 'theirs', '相手', '相手局']
 
 // The names are in the form of `getHeaderName`. Each field also answers to its own name.
 // As in HAMLOG, "his" report is the one sent and "my" report is the one received.
 // A bare "latitude" is left to the user, because it is the user's own in HAM Support and the other station's elsewhere.
 const HEADER_NAMES_BY_FIELD = {
   callsign: `call hiscall hiscallsign theircall theircallsign dxcall othercall othercallsign station stationworked callworked
-    worked コールサイン コール 相手局 相手局コールサイン 相手コールサイン 相手局コール 相手コール 交信相手 交信局 呼出符号 相手局呼出符号`,
+    worked コールサイン コール 相手局 相手局コールサイン 相手コールサイン 相手局コール 相手コール 交信相手 交信局 呼出符号 相手局呼出符号
+    呼び出し符号 相手呼出符号 交信相手局`,
   portable: 'ポータブル 移動エリア',
-  date: `qsodate datetime dateandtime qsodatetime qsoat timestamp dateon startdate
-    日付 年月日 月日 交信日 交信日付 交信年月日 運用日 日時 交信日時 開始日時`,
-  time: 'timeon timeoff qsotime starttime start utc jst gmt 時刻 時間 交信時刻 交信時間 開始時刻 開始時間 開始',
+  date: `qsodate datetime dateandtime qsodatetime qsoat timestamp dateon startdate qsobegin
+    日付 年月日 月日 交信日 交信日付 交信年月日 運用日 日時 交信日時 開始日時 交信開始日時 運用年月日 qso日 qso日付 qso日時 日付け`,
+  time: `timeon timeoff qsotime starttime timestart qsostart start utc jst gmt
+    時刻 時間 時分 交信時刻 交信時間 開始時刻 開始時間 開始 交信開始 交信開始時刻 交信開始時間 運用時刻 qso時刻`,
   timeZone: 'tz タイムゾーン',
   frequencyMhz: 'frequency freq qrg mhz khz 周波数 運用周波数',
   band: 'バンド 周波数帯',
   mode: 'モード 電波型式 電波形式 電波の型式 型式 運用モード',
   submode: 'サブモード',
   rstSent: `sentrst rsts rsttx txrst srst rstout sent snt reportsent sentreport his hisrst hisrs rsthis
-    送信rst rst送信 rst送 送rst 送ったrst 相手rst 相手局rst 送信レポート 送信rs`,
+    送信rst rst送信 rst送 送rst 送ったrst 相手rst 相手局rst 送信レポート 送信rs 相手rs 相手局rs rs送`,
   rstRcvd: `rstreceived receivedrst rcvdrst rstrecv rstr rstrx rxrst rrst rstin rcvd rcv received reportreceived
-    reportrcvd receivedreport my myrst myrs rstmy 受信rst rst受信 rst受 受rst もらったrst 自局rst 受信レポート 受信rs`,
+    reportrcvd receivedreport my myrst myrs rstmy 受信rst rst受信 rst受 受rst もらったrst 自局rst 受信レポート 受信rs 自局rs rs受`,
   name: 'hisname theirname othername opname operatorname receivedqra qra 名前 氏名 お名前 相手名 相手局名 ハンドル ハンドルネーム',
   theirQth:
     'qth hisqth otherqth receivedqth location 相手局qth 相手qth 相手局運用地 相手運用地 住所 所在地 相手局所在地',
@@ -42,9 +48,9 @@ const HEADER_NAMES_BY_FIELD = {
   antennaName: 'antenna ant myantenna アンテナ 空中線 使用アンテナ',
   powerW: 'power pwr txpwr txpower watts 出力 送信出力 電力 空中線電力',
   qslRoute: 'qsl qslcard card qslsentvia qslカード カード qsl経路 qsl方法 qsl交換',
-  qslSent: 'qsls cardsent qsl発送 qsl送付 qsl発行 qsl送 発送 発送済み カード発送',
+  qslSent: 'qsls cardsent qsl発送 qsl送付 qsl発行 qsl送信 qsl発 qsl送 発送 発送済み カード発送',
   qslSentDate: 'qslsdate qsl発送日 発送日',
-  qslRcvd: 'qslr qslreceived cardreceived qsl受領 qsl受 受領 受領済み カード受領',
+  qslRcvd: 'qslr qslreceived cardreceived qsl受領 qsl受取 qsl受信 qsl着 qsl受 受領 受領済み カード受領',
   qslRcvdDate: 'qslrdate qslreceiveddate qsl受領日 受領日',
   remarks: `remark remarks1 remarks2 rmks1 rmks2 comment comments note notes memo otherinformation
     備考 備考1 備考2 メモ コメント 記事 摘要`
@@ -67,10 +73,22 @@ export function isVagueHeader(header) {
   return VAGUE_HEADER_NAMES.includes(getHeaderName(header))
 }
 
-/** Returns the member of `CSV_COLUMN_FIELDS` that `header` names, with or without a unit or zone, or null. */
+/** `QTH (my)` is `My QTH`, and `Rig (his)` is not my radio. */
+function findOwnedField(name, isMine) {
+  const prefixes = isMine ? ['my', '自局'] : ['his', '相手局']
+  const prefixedField = prefixes.map((prefix) => FIELDS_BY_HEADER_NAME.get(prefix + name)).find(Boolean)
+  const field = FIELDS_BY_HEADER_NAME.get(name)
+  return prefixedField ?? (THEIR_FIELD_PATTERN.test(field) === isMine ? null : field)
+}
+
+/** Returns the member of `CSV_COLUMN_FIELDS` that `header` names, with or without a unit, zone or owner, or null. */
 export function findHeaderField(header) {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return null
-  const headerWithoutUnit = header.replace(/[([（［].*[)\]）］]/, '')
-  const nameWithoutUnit = getHeaderName(headerWithoutUnit).replace(/^(utc|jst)|(utc|jst|[kmg]?hz)$/, '')
-  return FIELDS_BY_HEADER_NAME.get(getHeaderName(header)) ?? FIELDS_BY_HEADER_NAME.get(nameWithoutUnit) ?? null
+  const exactField = FIELDS_BY_HEADER_NAME.get(getHeaderName(header))
+  if (exactField) return exactField
+  const note = NOTE_PATTERN.exec(header)?.[0] ?? ''
+  const name = getHeaderName(header.replace(note, '')).replace(/^(utc|jst|local)|(utc|jst|[kmg]?hz)$/, '')
+  const noteName = getHeaderName(note)
+  if (!OWNER_NAMES.includes(noteName)) return FIELDS_BY_HEADER_NAME.get(name) ?? null
+  return findOwnedField(name, MY_OWNER_NAMES.includes(noteName)) ?? null
 }

@@ -1,7 +1,7 @@
 import { DATE_ORDERS, parseDate } from '../values/dates.js'
 
 const ROWS_PER_STEP = 500
-const YEAR_FIRST_PATTERN = /^\s*\d{4}/
+const YEAR_FIRST_PATTERN = /^\d{4}/
 
 function listChoices(text, dateOrders) {
   return dateOrders
@@ -19,21 +19,22 @@ export function isAmbiguousDate(text, dateOrders) {
 }
 
 /**
- * Finds the order of day, month and year in the column at `columnIndex`. Returns `{ dateOrders, dateQuestion }`.
+ * Finds the order of day, month and year in the cells at `column.index`. Returns `{ dateOrders, dateQuestion }`.
  * `dateOrders` holds the orders that can read every date, or all that can read some if the rows contradict each
  * other, the best first. `dateQuestion` is the first row on which they disagree, or null.
  */
-export async function inferDateOrder(records, columnIndex, finishStep) {
+export async function inferDateOrder(records, column, finishStep) {
   const readableCounts = { YMD: 0, DMY: 0, MDY: 0 }
   const questions = []
   for (let index = 0; index < records.length; index++) {
     if (index % ROWS_PER_STEP === 0) await finishStep()
     const { line, cells } = records[index]
-    const text = cells[columnIndex]
+    const value = cells[column.index]?.trim()
+    const text = value && column.restoreDate(value)
     if (!text || YEAR_FIRST_PATTERN.test(text)) continue
     const choices = listChoices(text, DATE_ORDERS)
     for (const { dateOrder } of choices) readableCounts[dateOrder]++
-    if (choices.length > 0) questions.push({ line, value: text.trim(), choices })
+    if (choices.length > 0) questions.push({ line, value, choices })
   }
 
   const completeOrders = DATE_ORDERS.filter((dateOrder) => readableCounts[dateOrder] === questions.length)

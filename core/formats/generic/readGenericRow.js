@@ -9,6 +9,7 @@ import { parseMode } from '../values/modes.js'
 import { restoreInteger } from '../values/numbers.js'
 import { parseKnownPosition } from '../values/positions.js'
 import { readTimestamp } from '../values/timestamps.js'
+import { isTimeRange } from './createRestorers.js'
 import { isAmbiguousDate } from './inferDateOrder.js'
 import { readQslCells } from './readQslCells.js'
 import { readStationCells } from './readStationCells.js'
@@ -29,32 +30,29 @@ function readPortableCallsign({ texts, otherTexts }) {
   return callsign
 }
 
-function readRowTimestamp(texts, { dateOrders, isDateOrderOpen, timeZone, hasSeconds }) {
-  if (isDateOrderOpen && texts.date && isAmbiguousDate(texts.date, dateOrders)) {
+function readRowTimestamp({ texts, otherTexts }, { dateOrders, isDateOrderOpen, timeZone, restoreDate, restoreTime }) {
+  const dateText = texts.date && restoreDate(texts.date)
+  if (isDateOrderOpen && dateText && isAmbiguousDate(dateText, dateOrders)) {
     throw new RowFailure('dateAmbiguous', texts.date)
   }
-  // `903.0` is a number that was once 0903, while `9.00` is nine o'clock.
-  const timeText = texts.time?.indexOf('.') > 2 ? restoreInteger(texts.time) : texts.time
-  return readTimestamp(restoreInteger(texts.date), timeText, {
+  if (isTimeRange(texts.time ?? texts.date)) otherTexts.datetimeUtc = texts.time ?? texts.date
+  return readTimestamp(dateText, texts.time && restoreTime(texts.time), {
     timeZone: texts.timeZone ?? timeZone,
-    dateOrder: dateOrders[0],
-    hasSeconds
+    dateOrder: dateOrders[0]
   })
 }
 
-function readBand(text, bandUnit) {
-  if (!text || !bandUnit || !/^\d+m?$/i.test(text)) return parseBand(text)
-  const bandNumber = parseInt(text, 10)
-  return parseBand(bandUnit === 'm' && bandNumber === 70 ? '70cm' : `${bandNumber}${bandUnit}`)
+function readRowFrequency(texts, { frequencyUnits, restoreBand, restoreFrequency }) {
+  const namedBand = parseBand(texts.band && restoreBand(restoreInteger(texts.band)))
+  return readFrequencyOrBand(texts.frequencyMhz && restoreFrequency(texts.frequencyMhz), frequencyUnits, namedBand)
 }
 
 /** Converts the result of `collectCells` to `{ qso, radioName, antennaName }`, or throws a `RowFailure`. */
 export function readGenericRow(row, options) {
   const { texts, otherTexts } = row
   const callsign = readPortableCallsign(row)
-  const datetimeUtc = readRowTimestamp(texts, options)
-  const namedBand = readBand(restoreInteger(texts.band), options.bandUnit)
-  const { frequencyMhz, band } = readFrequencyOrBand(texts.frequencyMhz, options.frequencyUnits, namedBand)
+  const datetimeUtc = readRowTimestamp(row, options)
+  const { frequencyMhz, band } = readRowFrequency(texts, options)
   const { mode, submode } = parseMode(texts.mode, texts.submode)
   const input = Object.assign(readStationCells(texts, parseKnownPosition), readQslCells(row, options.dateOrders), {
     callsign,
@@ -71,6 +69,8 @@ export function readGenericRow(row, options) {
   }
   const hasDownlink = texts.frequencyMhz?.includes('/') && frequencyMhz !== texts.frequencyMhz
   if (hasDownlink) otherTexts.frequencyMhz = texts.frequencyMhz
+  const isModeAlias = texts.mode && !submode && texts.mode.toUpperCase() !== mode.toUpperCase()
+  if (isModeAlias) otherTexts.mode = texts.mode
   input.sourceFields = buildSourceFields('csv', otherTexts)
   return { qso: buildQso(input), radioName: texts.radioName, antennaName: texts.antennaName }
 }

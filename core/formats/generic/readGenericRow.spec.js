@@ -7,7 +7,12 @@ test.each([
   ['令和8年1月5日(月)', '午前9時3分'],
   ['46027', '0.377083333'],
   ['46027.377083333', ''],
-  ['2026-01-04', '11:03 PM -1000']
+  ['2026-01-04', '11:03 PM -1000'],
+  ['Monday, January 5th, 2026', '9:03 a.m.'],
+  ['r8-1-5', '9:03 午前'],
+  ['令和 8年 1月 5日月曜日', 'AM 9:03'],
+  ['2026-01-05', '1900-01-01 09:03:00'],
+  ['2026-01-05', '12/30/1899 9:03:00 AM']
 ])('reads the date %s with the time "%s"', async (date, time) => {
   const [qso] = await readQsos(`Call,Date,Time\nJA1QRA,"${date}",${time}`)
   expect(qso.datetimeUtc).toBe('2026-01-05T09:03:00.000Z')
@@ -33,6 +38,13 @@ test.each([
   ['QSL', 'J**', { qslRoute: 'bureau', qslSent: 'sent', qslRcvd: true }],
   ['QSL', 'LoTW', { qslRoute: 'none', sourceFields: { csv: { qslRoute: 'LoTW' } } }],
   ['QSL発送', '2026/2/1', { qslSent: 'sent', qslSentDate: '2026-02-01' }],
+  ['Mode', 'F2', { mode: 'CW', sourceFields: { csv: { mode: 'F2' } } }],
+  ['QSL', 'N *', { qslRoute: 'none', qslRcvd: true }],
+  ['QSL受領', '2026/3', { qslRcvd: true, qslRcvdDate: null, sourceFields: { csv: { qslRcvd: '2026/3' } } }],
+  ['QSL受領', '2月1日', { qslRcvd: true, qslRcvdDate: null }],
+  ['QSLRDATE', '01/02/2026', { qslRcvd: true, qslRcvdDate: null }],
+  ['QSLRDATE', '0000-00-00', { qslRcvd: false }],
+  ['QSL受領', '◎', { qslRcvd: true }],
   ['QSL受領', '済', { qslRcvd: true }],
   ['QSL受領', '未', { qslRcvd: false }]
 ])('reads %s %s as %j', async (header, cell, expected) => {
@@ -41,4 +53,22 @@ test.each([
 
 test('a point groups thousands in a row that has a decimal comma', async () => {
   expect(await readQsos('Call;Date;Freq;Power\nJA1QRA;2026-01-05;7,025;1.000')).toMatchObject([{ powerW: 1000 }])
+})
+
+test('a hyphen between hour and minute is not a UTC offset', async () => {
+  expect(await readQsos('Call,Date,Time\nJA1QRA,2026-01-05,09-03')).toEqual([])
+})
+
+test.each([
+  ['JAφQRA', 'JA0QRA'],
+  ['JA1QRA / 2', 'JA1QRA/2']
+])('reads the callsign %s as %s', async (cell, callsign) => {
+  expect(await readQsos(`Call,Date\n${cell},2026-01-05`)).toMatchObject([{ callsign }])
+})
+
+test.each([
+  ['北海道足寄郡足寄町', '01002'],
+  ['東京都八王子市', '1002']
+])('the area code 1002 beside the QTH %s is %s', async (qth, theirAreaCode) => {
+  expect(await readQsos(`Call,Date,JCC,QTH\nJA8QRA,2026-01-05,1002,${qth}`)).toMatchObject([{ theirAreaCode }])
 })

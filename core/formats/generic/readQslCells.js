@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../../text.js'
 import { parseDate, parseUnambiguousDate } from '../values/dates.js'
 
 const ROUTE_PATTERNS = Object.entries({
-  none: /^(n|no|none|no ?(qsl|card)|なし|無|不要|ノーqsl)$/,
+  none: /^(n[ *]*|no|none|no ?(qsl|card)|なし|無|不要|ノーqsl)$/,
   bureau: /^(j[ *]*|b|m|buro|bureau|jarl|ビューロー?|ビュロー)( ?\(.*\)|経由)?$/,
   direct: /^(d[ *]*|direct|sase|ダイレクト|直送|郵送)$/
 })
@@ -10,8 +10,11 @@ const ROUTE_PATTERNS = Object.entries({
 const STATE_PATTERNS = Object.entries({
   no: /^(n|no|i|false|0|-|×|なし|無|不要|いいえ)$/,
   queued: /^(q|r|queued|requested|to send|未|未発送|未送付|未受領|未着)$/,
-  sent: /^(y|yes|v|true|1|sent|rcvd|received|ok|[*○〇◯●✓✔]|はい|あり|有|(発送|送付|発行|受領)?済み?)$/
+  sent: /^(y|yes|v|true|1|sent|rcvd|received|ok|[*○〇◯◎●✓✔☑レ]|はい|あり|有り?|済み?|(発送|送付|発行|受領|到着)(済み?)?)$/
 })
+
+// A date that lacks its day or year, or whose order is unknown: `2005/3`, `2月1日`, `Mar-05`, `01/02/26`.
+const ROUGH_DATE_PATTERN = /^(?=.*[1-9])(\d{1,4}[-/.年月](\d{1,2}|[a-z]{3}$)|[a-z]{3}-\d\d$)/
 
 function matchValue(text, patterns) {
   const normalizedText = normalizeSearchText(text)
@@ -33,8 +36,9 @@ export function readQslCells({ texts, otherTexts }, dateOrders) {
     const namedState = stateText ? matchValue(stateText, STATE_PATTERNS) : null
     const dateText = texts[dateField] ?? (namedState ? null : stateText)
     const date = dateText ? parseCardDate(dateText) : null
-    const state = namedState ?? (date ? 'sent' : null)
-    if (stateText && !state) otherTexts[stateField] = stateText
+    const hasDate = date || (dateText && ROUGH_DATE_PATTERN.test(normalizeSearchText(dateText)))
+    const state = namedState ?? (hasDate ? 'sent' : null)
+    if (stateText && !namedState && !(date && dateText === stateText)) otherTexts[stateField] = stateText
     if (texts[dateField] && !(date && state === 'sent')) otherTexts[dateField] = texts[dateField]
     return { state, date }
   }

@@ -98,7 +98,7 @@ export function readHamlogRecord(record) {
     rstRcvd: restoreInteger(rstRcvd),
     name,
     theirQth: qth,
-    theirAreaCode: DX_CODE_PATTERN.test(code) ? null : readAreaCode(code),
+    theirAreaCode: DX_CODE_PATTERN.test(code) ? null : readAreaCode(code, qth),
     theirGrid: grid,
     qslRoute: QSL_ROUTES_BY_LETTER[qslMarks[0].toUpperCase()],
     qslSent: qslMarks[1] === ' ' ? null : 'sent',

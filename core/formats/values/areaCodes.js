@@ -9,7 +9,18 @@ const restoreLeadingZero = memoizeByText((text) => {
   return hasLostZero ? `0${areaCode}` : areaCode
 })
 
-/** Returns the area code in `text`, or null. A zero that a spreadsheet dropped is restored if only that code exists. */
-export function readAreaCode(text) {
-  return text ? restoreLeadingZero(text) : null
+/** Tests for a county's code that has lost its zero and thereby become the code of a city. */
+function isShortenedCountyCode(areaCode, qth) {
+  const county = areaCode.length === 4 && qth?.includes('郡') && findArea(`0${areaCode}`)
+  return Boolean(county) && qth.includes(county.name)
+}
+
+/**
+ * Returns the area code in `text`, or null. A zero that a spreadsheet dropped is restored if only the longer code
+ * exists, or if `qth` names its county.
+ */
+export function readAreaCode(text, qth) {
+  if (!text) return null
+  const areaCode = restoreLeadingZero(text)
+  return isShortenedCountyCode(areaCode, qth) ? `0${areaCode}` : areaCode
 }

@@ -8,19 +8,21 @@ const MIN_YEAR = 1900
 const MAX_YEAR = 2999
 const MAX_DATE_TEXT_LENGTH = 60
 const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec']
-const ERA_BASE_YEARS = { S: 1925, 昭和: 1925, H: 1988, 平成: 1988, R: 2018, 令和: 2018 }
+const ERA_BASE_YEARS = { S: 1925, 昭: 1925, H: 1988, 平: 1988, R: 2018, 令: 2018 }
 const SPREADSHEET_EPOCH = '1899-12-30T00:00:00.000Z'
 
 const NUMERIC_PATTERN = /^(\d{1,4})[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,4})(?![\d:])日?/
 const COMPACT_PATTERN = /^(\d{4})(\d\d)(\d\d)/
-const ERA_PATTERN = /^([SHR]|昭和|平成|令和)(\d{1,2}|元)[/.年](\d{1,2})[/.月](\d{1,2})日?/
-const DAY_FIRST_NAME_PATTERN = /^(\d{1,2})[-/. ]*([a-z]{3})[a-z]*[-/., ]*(\d{4}|\d\d)(?![\d:])/i
-const MONTH_FIRST_NAME_PATTERN = /^([a-z]{3})[a-z]*[-/. ]+(\d{1,2})[-/., ]+(\d{4}|\d\d)(?![\d:])/i
+const ERA_PATTERN = /^([SHR昭平令])[和成]?[. ]?(\d{1,2}|元)[-/.年] ?(\d{1,2})[-/.月] ?(\d{1,2})日?/i
+const DAY_FIRST_NAME_PATTERN = /^(\d{1,2})(?:st|nd|rd|th)?[-/. ]*([a-z]{3})[a-z]*[-/., ]*(\d{4}|\d\d)(?![\d:])/i
+const MONTH_FIRST_NAME_PATTERN = /^([a-z]{3})[a-z]*[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)(?![\d:])/i
 const YEAR_FIRST_NAME_PATTERN = /^(\d{4})[-/. ]([a-z]{3})[a-z]*[-/. ](\d{1,2})/i
 const SERIAL_NUMBER_PATTERN = /^(\d{5})(?:[.,](\d+))?$/
 
-// An optional weekday in parentheses, then the separator before the time.
-const TIME_SEPARATOR_PATTERN = /^(?: ?\([^)\d]{1,3}\))?(?:T|[\s,_]*)/
+const LEADING_WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[., ]+/i
+
+// An optional weekday, then the separator before the time.
+const TIME_SEPARATOR_PATTERN = /^(?: ?\([^)\d]{1,3}\)| ?.曜日)?(?:T|[\s,_]*)/
 
 export function padNumber(number) {
   return number < 10 ? `0${number}` : `${number}`
@@ -54,7 +56,8 @@ function buildNumericDate([, first, second, third], dateOrder) {
 }
 
 function buildEraDate([, era, eraYear, month, day]) {
-  return formatDate(ERA_BASE_YEARS[era] + (eraYear === '元' ? 1 : Number(eraYear)), Number(month), Number(day))
+  const year = ERA_BASE_YEARS[era.toUpperCase()] + (eraYear === '元' ? 1 : Number(eraYear))
+  return formatDate(year, Number(month), Number(day))
 }
 
 const DATE_SYNTAXES = [
@@ -75,7 +78,7 @@ function parseSerialNumber(text) {
 
 function matchDate(text, dateOrder) {
   if (text.length > MAX_DATE_TEXT_LENGTH) return null
-  const dateText = normalizeText(text)
+  const dateText = normalizeText(text).replace(LEADING_WEEKDAY_PATTERN, '')
   for (const { pattern, buildMatchedDate } of DATE_SYNTAXES) {
     const match = pattern.exec(dateText)
     if (!match) continue

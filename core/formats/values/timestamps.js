@@ -11,9 +11,9 @@ const OFFSET_HOURS_BY_ZONE_NAME = new Map(Object.entries({ J: 9, JST: 9, U: 0, U
 
 const OFFSET_PATTERN = /^(?:UTC|GMT)?([+-])([01]?\d)(?::?([0-5]\d))?$/
 const DAY_FRACTION_PATTERN = /^0[.,](\d|\d{3,})$/
-const SEPARATED_TIME_PATTERN =
-  /^(午前|午後)? ?(\d{1,2})[:.時H](\d{1,2})分?(?:[:.]?(\d{1,2})秒?(?:[.,]\d+)?)? ?([AP]M)? ?(.*)$/
-const COMPACT_TIME_PATTERN = /^(\d{1,6}) ?(\D.*)?$/
+const DAY_HALF_PATTERN = /午前|午後|[AP]\.?M\.?/
+const SEPARATED_TIME_PATTERN = /^(\d{1,2})(?:[:.時H] ?(\d{1,2})分?(?:[:.]?(\d{1,2})秒?(?:[.,]\d+)?)?|時)? *(\D.*)?$/
+const COMPACT_TIME_PATTERN = /^(\d{3,6}|\d\d?(?![+-])) ?(\D.*)?$/
 
 /** Returns the offset from UTC in seconds for `JST`, HAMLOG's `J`, `+09:00` and the like, or null. */
 function parseZoneOffset(zoneText) {
@@ -35,35 +35,32 @@ function buildTime(hour, minute, second, zoneText) {
 }
 
 function parseSeparatedTime(text) {
-  const match = SEPARATED_TIME_PATTERN.exec(text)
-  if (!match) return null
-  const dayHalf = match[1] ?? match[5]
-  let hour = Number(match[2])
-  if (dayHalf && hour <= 12) hour = (hour % 12) + (dayHalf === 'PM' || dayHalf === '午後' ? 12 : 0)
-  return buildTime(hour, Number(match[3]), Number(match[4] ?? 0), match[6])
+  const dayHalf = DAY_HALF_PATTERN.exec(text)?.[0]
+  const match = SEPARATED_TIME_PATTERN.exec(dayHalf ? text.replace(dayHalf, '').trim() : text)
+  // An hour without minutes is a time only as `9 PM` or `9時`.
+  if (!match || !(match[2] || dayHalf || text.includes('時'))) return null
+  let hour = Number(match[1])
+  if (dayHalf && hour <= 12) hour = (hour % 12) + (dayHalf[0] === 'P' || dayHalf === '午後' ? 12 : 0)
+  return buildTime(hour, Number(match[2] ?? 0), Number(match[3] ?? 0), match[4])
 }
 
-function parseCompactTime(text, hasSeconds) {
+/** Reads `HHMM` or `HHMMSS`, which may have lost leading zeros in a spreadsheet. */
+function parseCompactTime(text) {
   const match = COMPACT_TIME_PATTERN.exec(text)
   if (!match) return null
-  const digits = Number(match[1]) * (hasSeconds || match[1].length > 4 ? 1 : 100)
+  const digits = Number(match[1]) * (match[1].length > 4 ? 1 : 100)
   return buildTime(Math.floor(digits / 10_000), Math.floor(digits / 100) % 100, digits % 100, match[2])
 }
 
-/**
- * Returns `{ seconds, offsetSeconds }` for a time of day, or null. `offsetSeconds` is null if `text` names no zone.
- * Bare digits may have lost leading zeros in a spreadsheet; `hasSeconds` says that they were `HHMMSS`, not `HHMM`.
- */
-function parseTime(text, hasSeconds = false) {
+/** Returns `{ seconds, offsetSeconds }` for a time of day, or null. `offsetSeconds` is null if `text` names no zone. */
+const parseTime = memoizeByText((text) => {
   if (text.length > MAX_TIME_TEXT_LENGTH) return null
   const timeText = normalizeText(text).toUpperCase()
   if (DAY_FRACTION_PATTERN.test(timeText)) {
     return { seconds: Math.round(Number(`0.${timeText.slice(2)}`) * DAY_SECONDS), offsetSeconds: null }
   }
-  return parseSeparatedTime(timeText) ?? parseCompactTime(timeText, hasSeconds)
-}
-
-const parseCachedTime = memoizeByText(parseTime)
+  return parseCompactTime(timeText) ?? parseSeparatedTime(timeText)
+})
 
 /** Returns the ISO timestamp `seconds` after midnight UTC on `date`. Most rows need no `Date`, which is slow. */
 function formatTimestamp(date, seconds) {
@@ -76,13 +73,12 @@ function formatTimestamp(date, seconds) {
  * Returns the ISO timestamp of a row, or throws a `RowFailure`. The time is `timeText`, or else follows the date in
  * `dateText`, or else is midnight. It is in `timeZone` (see `parseZoneOffset`) unless it names its own zone.
  */
-export function readTimestamp(dateText, timeText, { timeZone, dateOrder, hasSeconds }) {
+export function readTimestamp(dateText, timeText, { timeZone, dateOrder }) {
   if (!dateText) throw new RowFailure('dateMissing')
   const parsedDate = parseDate(dateText, dateOrder)
   if (!parsedDate) throw new RowFailure('dateInvalid', dateText)
 
-  const text = timeText || parsedDate.timeText || '0:00'
-  const time = hasSeconds ? parseTime(text, true) : parseCachedTime(text)
+  const time = parseTime(timeText || parsedDate.timeText || '0:00')
   if (!time) throw new RowFailure('timeInvalid', timeText || dateText)
   const offsetSeconds = time.offsetSeconds ?? parseZoneOffset(timeZone)
   if (offsetSeconds === null) throw new RowFailure('timeInvalid', timeZone)
