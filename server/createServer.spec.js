@@ -1,5 +1,5 @@
 import { startTestServer } from '../test/server/startTestServer.js'
-import { waitUntil } from '../test/server/waitUntil.js'
+import { waitUntil } from '../test/timing/waitUntil.js'
 
 let server
 

@@ -1,7 +1,7 @@
 import { createTestDatabase } from '../test/server/createTestDatabase.js'
 import { startDatabaseProxy } from '../test/server/startDatabaseProxy.js'
 import { startTestServer } from '../test/server/startTestServer.js'
-import { waitUntil } from '../test/server/waitUntil.js'
+import { waitUntil } from '../test/timing/waitUntil.js'
 import { isDatabaseUnavailable, runTransaction } from './database.js'
 import { migrateDatabase } from './migrateDatabase.js'
 

@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { fileURLToPath } from 'node:url'
 
 import { startTestServer } from '../test/server/startTestServer.js'
-import { waitUntil } from '../test/server/waitUntil.js'
+import { waitUntil } from '../test/timing/waitUntil.js'
 
 const MAIN_PATH = fileURLToPath(new URL('main.js', import.meta.url))
 const LISTENING_PATTERN = /listening at (http:[^"]+)/

@@ -1,4 +1,4 @@
-import { getJson } from '../test/server/getJson.js'
+import { getJson } from '../test/server/httpRequests.js'
 import { startTestServer } from '../test/server/startTestServer.js'
 
 const POSITION = { lat: 35.6252, lon: 139.2437 }
@@ -7,8 +7,15 @@ const QUOTA_EXCEEDED = { status: 503, error: { code: 'quotaExceeded' } }
 const servers = []
 
 async function startServer(environment) {
-  servers.push(await startTestServer({ environment }))
-  return servers.at(-1)
+  const server = await startTestServer({ environment })
+  servers.push(server)
+  // A day and a minute that start in the future cannot end during a test.
+  await server.pool.query(
+    `INSERT INTO provider_usage (provider, day_start, day_request_count, minute_start, minute_request_count)
+     SELECT unnest(ARRAY['geocoding', 'weather']), now() + interval '1 hour', 0, now() + interval '1 hour', 0
+     ON CONFLICT DO NOTHING`
+  )
+  return server
 }
 
 afterEach(async () => {
@@ -36,15 +43,13 @@ test('the daily limit starts again on the next day', async () => {
   const server = await startServer({ GEOCODING_DAILY_LIMIT: '1' })
   await findSydney(server)
   expect(await findSydney(server)).toMatchObject(QUOTA_EXCEEDED)
-  await server.pool.query("UPDATE provider_usage SET day_start = day_start - interval '1 day'")
+  await server.pool.query("UPDATE provider_usage SET day_start = now() - interval '1 day'")
   expect(await findSydney(server)).toMatchObject({ status: 200 })
 })
 
 test('the minute limit starts again in the next minute', async () => {
   const server = await startServer({ GEOCODING_MINUTE_LIMIT: '1' })
   await findSydney(server)
-  // A start in the future keeps the minute from ending during the test.
-  await server.pool.query("UPDATE provider_usage SET minute_start = now() + interval '1 hour'")
   expect(await findSydney(server)).toMatchObject(QUOTA_EXCEEDED)
   await server.pool.query("UPDATE provider_usage SET minute_start = now() - interval '1 minute'")
   expect(await findSydney(server)).toMatchObject({ status: 200 })

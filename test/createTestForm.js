@@ -1,6 +1,6 @@
-import { buildQso, changeField, createEditForm, createNewForm, createRecord } from '@yamabiko/core'
+import { changeField, createEditForm, createNewForm } from '@yamabiko/core'
 
-import { createQsoInput } from './createQsoInput.js'
+import { createStoredQso } from './createStoredQso.js'
 
 export const FORM_NOW_MS = Date.parse('2027-01-09T01:42:30.500Z')
 
@@ -14,7 +14,7 @@ export function createTestForm(overrides) {
 
 /** Returns the form that edits a contact built from `createQsoInput(overrides)`. */
 export function createTestEditForm(overrides, timeZone = 'UTC') {
-  return createEditForm(createRecord(buildQso(createQsoInput(overrides))), timeZone)
+  return createEditForm(createStoredQso(overrides), timeZone)
 }
 
 /** Enters `values` into `form` in their order, as a user would. */

@@ -1,12 +1,5 @@
-import { buildQso, createRecord } from '@yamabiko/core'
 import { createLogWriter, createRecordBuilder, readLog } from '@yamabiko/core/formats'
 import iconv from 'iconv-lite'
-
-import { createQsoInput } from './createQsoInput.js'
-
-export function createStoredQso(overrides) {
-  return createRecord(buildQso(createQsoInput(overrides)))
-}
 
 /** Reads `content`, which is bytes, or text to be saved in `fileEncoding`. The other options go to `readLog`. */
 export function readLogContent(content, { fileEncoding = 'utf-8', ...options } = {}) {

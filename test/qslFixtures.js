@@ -1,7 +1,8 @@
-import { addMilliseconds, buildQso, createRecord, HOUR_MS } from '@yamabiko/core'
+import { addMilliseconds, HOUR_MS } from '@yamabiko/core'
 
 import { qsoTable } from '../src/store/qsos/qsoRepository.js'
 import { createQsoInput } from './createQsoInput.js'
+import { createStoredQso } from './createStoredQso.js'
 
 /** Returns `cardCount` inputs with distinct callsigns in packing order: JA1AAA, JA1AAB and so on. */
 export function createCardInputs(cardCount, overrides) {
@@ -16,7 +17,7 @@ export function createCardInputs(cardCount, overrides) {
 export async function insertCards(database, inputs) {
   const qsos = inputs.map((input, index) => {
     const datetimeUtc = addMilliseconds(createQsoInput().datetimeUtc, index * HOUR_MS)
-    return createRecord(buildQso(createQsoInput({ datetimeUtc, ...input })))
+    return createStoredQso({ datetimeUtc, ...input })
   })
   await qsoTable.writeRecords(database, qsos, { isPending: false })
   return qsos.map((qso) => qso.id)

@@ -21,7 +21,7 @@ async function renderForm(seed, buttonNames) {
   const app = await renderApp(seed)
   for (const buttonName of buttonNames) await pressButton(buttonName)
   await screen.findByLabelText('Callsign')
-  const listQsos = () => act(() => qsoTable.selectRecords(app.database, 'WHERE deleted = 0 ORDER BY createdAt'))
+  const listQsos = () => act(() => qsoTable.selectRecords(app.database, 'WHERE deleted = 0 ORDER BY rowid'))
   return { ...app, listQsos }
 }
 

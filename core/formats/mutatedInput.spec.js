@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
+import { createStoredQso } from '../../test/createStoredQso.js'
 import {
-  createStoredQso,
   exportLog,
   formatAdifRecord,
   formatHamlogRow,

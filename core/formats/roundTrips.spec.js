@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { createStoredQso, exportLog, readQsos } from '../../test/logFiles.js'
+import { createStoredQso } from '../../test/createStoredQso.js'
+import { exportLog, readQsos } from '../../test/logFiles.js'
 import { QSL_ROUTES, QSL_SENT_STATES } from '../qsos/qslStates.js'
 import { EXPORT_FORMATS } from './createLogWriter.js'
 

@@ -1,12 +1,12 @@
-import { createQsoInput } from '../../test/createQsoInput.js'
-import { buildQso, createRecord, editQso, getQslChanges, QSL_ROUTES, QSL_SENT_STATES } from '../index.js'
+import { createStoredQso } from '../../test/createStoredQso.js'
+import { editQso, getQslChanges, QSL_ROUTES, QSL_SENT_STATES } from '../index.js'
 import { editCard, revertCardEdit } from './cardEdits.js'
 
 const NOW_MS = Date.parse('2026-02-01T00:00:00.000Z')
 
 function createQso(overrides) {
-  const input = createQsoInput({ qslSentDate: '2026-01-10', qslRcvdDate: '2026-01-20', ...overrides })
-  return createRecord(buildQso(input), '2026-01-25T00:00:00.000Z')
+  const input = { qslSentDate: '2026-01-10', qslRcvdDate: '2026-01-20', ...overrides }
+  return createStoredQso(input, '2026-01-25T00:00:00.000Z')
 }
 
 function createEdit(previousCard, action) {

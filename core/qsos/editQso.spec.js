@@ -1,26 +1,22 @@
-import { createQsoInput } from '../../test/createQsoInput.js'
-import { createRecord } from '../records.js'
-import { buildQso } from './buildQso.js'
+import { createStoredQso } from '../../test/createStoredQso.js'
 import { editQso } from './editQso.js'
 import { getQslChanges } from './qslStates.js'
 
-const createQso = (overrides) => createRecord(buildQso(createQsoInput(overrides)))
-
 test('returns the same record when no value differs', () => {
-  const qso = createQso({ name: '山田' })
+  const qso = createStoredQso({ name: '山田' })
   expect(editQso(qso, { name: ' 山田 ' })).toBe(qso)
 })
 
 test('derives the country of a changed callsign', () => {
-  expect(editQso(createQso(), { callsign: 'VK2QRB' }).country).toBe('Australia')
+  expect(editQso(createStoredQso(), { callsign: 'VK2QRB' }).country).toBe('Australia')
 })
 
 test('clears the band when the frequency moves outside every band', () => {
-  expect(editQso(createQso(), { frequencyMhz: '4.63' }).band).toBeNull()
+  expect(editQso(createStoredQso(), { frequencyMhz: '4.63' }).band).toBeNull()
 })
 
 describe('coordinates', () => {
-  const geocodedQso = createQso({ myQth: '35.68,139.76', theirQth: 'Sydney', theirLat: -33.87, theirLon: 151.21 })
+  const geocodedQso = createStoredQso({ myQth: '35.68,139.76', theirQth: 'Sydney', theirLat: -33.87, theirLon: 151.21 })
 
   test('are cleared, with the distance, by a new QTH', () => {
     expect(editQso(geocodedQso, { theirQth: 'Perth' })).toMatchObject({
@@ -39,41 +35,41 @@ describe('coordinates', () => {
   })
 
   test('follow the grid from which they were derived', () => {
-    expect(editQso(createQso({ theirGrid: 'PM95' }), { theirGrid: 'PM74' }).theirLat).toBe(34.5)
+    expect(editQso(createStoredQso({ theirGrid: 'PM95' }), { theirGrid: 'PM74' }).theirLat).toBe(34.5)
   })
 })
 
 describe('QSL state', () => {
   test('route none takes the card out of the queue', () => {
-    expect(editQso(createQso(), { qslRoute: 'none' }).qslSent).toBe('no')
+    expect(editQso(createStoredQso(), { qslRoute: 'none' }).qslSent).toBe('no')
   })
 
   test('a new route queues an unsent card', () => {
-    expect(editQso(createQso({ qslRoute: 'none' }), { qslRoute: 'direct' }).qslSent).toBe('queued')
+    expect(editQso(createStoredQso({ qslRoute: 'none' }), { qslRoute: 'direct' }).qslSent).toBe('queued')
   })
 
   test('a route change keeps a sent card sent', () => {
-    expect(editQso(createQso({ qslSent: 'sent' }), { qslRoute: 'none' }).qslSent).toBe('sent')
+    expect(editQso(createStoredQso({ qslSent: 'sent' }), { qslRoute: 'none' }).qslSent).toBe('sent')
   })
 
   test('a card removed from the queue stays out after an unrelated edit', () => {
-    expect(editQso(createQso({ qslSent: 'no' }), { name: 'Bob' }).qslSent).toBe('no')
+    expect(editQso(createStoredQso({ qslSent: 'no' }), { name: 'Bob' }).qslSent).toBe('no')
   })
 
   test('marking sent stores the date', () => {
-    expect(editQso(createQso(), getQslChanges('markSent', '2026-02-01'))).toMatchObject({
+    expect(editQso(createStoredQso(), getQslChanges('markSent', '2026-02-01'))).toMatchObject({
       qslSent: 'sent',
       qslSentDate: '2026-02-01'
     })
   })
 
   test('queueing a sent card again clears its date', () => {
-    const qso = createQso({ qslSent: 'sent', qslSentDate: '2026-02-01' })
+    const qso = createStoredQso({ qslSent: 'sent', qslSentDate: '2026-02-01' })
     expect(editQso(qso, getQslChanges('enqueue'))).toMatchObject({ qslSent: 'queued', qslSentDate: null })
   })
 
   test('marking received leaves the outgoing card queued', () => {
-    expect(editQso(createQso(), getQslChanges('markReceived', '2026-02-01'))).toMatchObject({
+    expect(editQso(createStoredQso(), getQslChanges('markReceived', '2026-02-01'))).toMatchObject({
       qslSent: 'queued',
       qslRcvd: true
     })

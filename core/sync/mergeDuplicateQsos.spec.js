@@ -1,13 +1,11 @@
-import { createQsoInput } from '../../test/createQsoInput.js'
-import { buildQso } from '../qsos/buildQso.js'
+import { createStoredQso } from '../../test/createStoredQso.js'
 import { editQso } from '../qsos/editQso.js'
-import { createRecord } from '../records.js'
 import { mergeDuplicateQsos } from './mergeDuplicateQsos.js'
 
 const NOW_MS = Date.parse('2027-01-09T00:00:00.000Z')
 
 function createCopy(id, overrides) {
-  return { ...createRecord(buildQso(createQsoInput(overrides)), '2026-01-05T01:00:00.000Z'), id }
+  return { ...createStoredQso(overrides, '2026-01-05T01:00:00.000Z'), id }
 }
 
 function getSurvivor(firstOverrides, secondOverrides) {

@@ -1,9 +1,8 @@
 import fc from 'fast-check'
 
-import { createQsoInput } from '../../test/createQsoInput.js'
+import { createStoredQso } from '../../test/createStoredQso.js'
 import { createWireQso } from '../../test/sync/syncFixtures.js'
 import { createRecordBuilder, readLog } from '../formats/index.js'
-import { buildQso } from '../qsos/buildQso.js'
 import { createBlacklistEntry, createRecord } from '../records.js'
 import { parseRecord } from './recordSchemas.js'
 
@@ -16,7 +15,7 @@ test('accepts a contact built from any imported text, and drops none of its fiel
   const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('59+', '90,180', 'RR99XX', '100110'))
   const inputArbitrary = fc.record(Object.fromEntries(TEXT_FIELDS.map((fieldName) => [fieldName, textArbitrary])))
   const property = fc.property(inputArbitrary, (input) => {
-    const qso = createRecord(buildQso(createQsoInput({ ...input, sourceFields: { adif: input } })))
+    const qso = createStoredQso({ ...input, sourceFields: { adif: input } })
     expect(parseRecord('qsos', qso)).toEqual({ record: qso })
   })
   fc.assert(property, { seed: 1 })

@@ -1,10 +1,11 @@
-import { once } from 'node:events'
 import { readdirSync } from 'node:fs'
+import { createServer } from 'node:http'
 import path from 'node:path'
 
 import connect from 'connect'
 import serveStatic from 'serve-static'
 
+import { listenOnLoopback } from '../listenOnLoopback.js'
 import { resolveProjectPath } from '../projectFiles.js'
 
 /** The URL path under which index.html loads the bundle. */
@@ -42,13 +43,5 @@ export async function startPreviewServer({ port, apiUrl, bundleMiddleware }) {
   app.use('/config.json', serveContent('application/json', JSON.stringify({ apiUrl })))
   app.use(bundleMiddleware)
 
-  const server = app.listen(port, '127.0.0.1')
-  await once(server, 'listening')
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    async close() {
-      server.close().closeAllConnections()
-      await once(server, 'close')
-    }
-  }
+  return listenOnLoopback(createServer(app), port)
 }

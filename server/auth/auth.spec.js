@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto'
 
+import { sendApiRequest } from '../../test/server/httpRequests.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
-import { createApiClient, sendApiRequest } from '../../test/sync/apiClient.js'
+import { createApiClient } from '../../test/sync/apiClient.js'
 import { createEmail, createWireQso, getMailedCode, getWrongCode } from '../../test/sync/syncFixtures.js'
 
 let server

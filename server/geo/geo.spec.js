@@ -1,4 +1,4 @@
-import { getJson } from '../../test/server/getJson.js'
+import { getJson } from '../../test/server/httpRequests.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
 
 const YOKOHAMA = { lat: 35.4458, lon: 139.6499 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@yamabiko/core'
 
 import { requestLookup, setUpLookupServer } from '../../test/lookup/setUpLookupServer.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
-import { waitUntil } from '../../test/server/waitUntil.js'
+import { waitUntil } from '../../test/timing/waitUntil.js'
 import { createCacheReader, reserveRequestSlot } from './lookupRepository.js'
 
 const server = setUpLookupServer()

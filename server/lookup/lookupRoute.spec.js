@@ -1,6 +1,6 @@
 import { createFakeLicense } from '../../test/lookup/fakeStations.js'
 import { requestLookup, setUpLookupServer } from '../../test/lookup/setUpLookupServer.js'
-import { waitUntil } from '../../test/server/waitUntil.js'
+import { waitUntil } from '../../test/timing/waitUntil.js'
 import { createJarlClient } from './createJarlClient.js'
 
 const FAULTS = ['forbidden', 'rateLimited', 'serverError', 'changedPage']

@@ -1,6 +1,7 @@
 import { DAY_MS } from '@yamabiko/core'
 
 import { createSigningChain } from '../../dev/server/premium/createSigningChain.js'
+import { sendApiRequest } from '../../test/server/httpRequests.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
 
 let server
@@ -13,13 +14,9 @@ beforeAll(async () => {
 afterEach(() => upstreams.failRequests(null))
 afterAll(() => server.close())
 
-async function postReceipt(storeName, receipt, { url } = server) {
-  const response = await fetch(`${url}/subscriptions/verify`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ storeName, receipt })
-  })
-  return { status: response.status, ...(await response.json()) }
+async function postReceipt(storeName, receipt, targetServer = server) {
+  const response = await sendApiRequest(targetServer, 'POST /subscriptions/verify', { body: { storeName, receipt } })
+  return { status: response.status, ...response.body }
 }
 
 const INVALID_RECEIPT = { status: 422, error: { code: 'invalidReceipt' } }

@@ -1,4 +1,4 @@
-import { getJson } from '../../test/server/getJson.js'
+import { getJson } from '../../test/server/httpRequests.js'
 import { startTestServer } from '../../test/server/startTestServer.js'
 
 let server

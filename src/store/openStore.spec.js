@@ -1,16 +1,14 @@
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage.js'
 import { openTestStore } from '../../test/openTestStore.js'
+import { waitUntil } from '../../test/timing/waitUntil.js'
 import { selectPersistError } from './runtime/runtimeSlice.js'
 import { selectLanguage, selectTimeZone, updateDisplaySettings } from './settings/settingsSlice.js'
 
 test('settings survive a restart', async () => {
   const storage = createMemoryStorage()
-  await new Promise((resolve) => {
-    const setItem = (key, text) => storage.setItem(key, text).then(() => text.includes('JST') && resolve())
-    openTestStore({ storage: { ...storage, setItem } }).then(({ store }) =>
-      store.dispatch(updateDisplaySettings({ timeZone: 'JST' }))
-    )
-  })
+  const { store: previousStore } = await openTestStore({ storage })
+  previousStore.dispatch(updateDisplaySettings({ timeZone: 'JST' }))
+  await waitUntil(async () => (await storage.getItem('state'))?.includes('JST'))
   const { store } = await openTestStore({ storage })
   expect(selectTimeZone(store.getState())).toBe('JST')
 })
@@ -24,7 +22,7 @@ test('a failed write of the settings is reported', async () => {
   const storage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error('database or disk is full')) }
   const { store } = await openTestStore({ storage })
   store.dispatch(updateDisplaySettings({ timeZone: 'JST' }))
-  await new Promise((resolve) => store.subscribe(() => selectPersistError(store.getState()) && resolve()))
+  await waitUntil(() => selectPersistError(store.getState()))
   expect(selectPersistError(store.getState()).code).toBe('storageFull')
 })
 

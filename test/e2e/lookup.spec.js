@@ -1,5 +1,5 @@
 import { getFormField, startQso, submitLookup } from '../lookup/lookupActions.js'
-import { waitUntil } from '../server/waitUntil.js'
+import { waitUntil } from '../timing/waitUntil.js'
 import { openApp, server } from './openApp.js'
 
 const { mic } = server.standIns.lookup

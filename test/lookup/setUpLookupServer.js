@@ -1,10 +1,10 @@
+import { sendApiRequest } from '../server/httpRequests.js'
 import { startTestServer } from '../server/startTestServer.js'
 import { createFakeLicense, FAKE_STATIONS } from './fakeStations.js'
 
 /** Returns `{ status, body }` of `GET /lookup/{path}` on `server`. */
-export async function requestLookup(server, path) {
-  const response = await fetch(`${server.url}/lookup/${path}`)
-  return { status: response.status, body: await response.json() }
+export function requestLookup(server, path) {
+  return sendApiRequest(server, `GET /lookup/${path}`)
 }
 
 /**

@@ -1,6 +1,7 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text as readText } from 'node:stream/consumers'
+
+import { listenOnLoopback } from '../../dev/listenOnLoopback.js'
 
 export function createJsonResponse(status, body) {
   return { status, headers: { 'Content-Type': 'application/json;charset=UTF-8' }, body: JSON.stringify(body) }
@@ -41,7 +42,7 @@ export async function startFakeServer(path, createResponse) {
     const response = createResponse(request)
     if (response) serverResponse.writeHead(response.status, response.headers).end(response.body)
   })
-  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const { url, close } = await listenOnLoopback(server)
 
   function pauseResponses() {
     let resumeResponses
@@ -49,10 +50,5 @@ export async function startFakeServer(path, createResponse) {
     return resumeResponses
   }
 
-  async function closeServer() {
-    server.close().closeAllConnections()
-    await once(server, 'close')
-  }
-
-  return { url: `http://127.0.0.1:${server.address().port}${path}`, requests, pauseResponses, close: closeServer }
+  return { url: url + path, requests, pauseResponses, close }
 }

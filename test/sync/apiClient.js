@@ -1,21 +1,7 @@
 import { createSession } from '../../server/auth/accounts.js'
 import { purgeTombstones } from '../../server/sync/purgeTombstones.js'
+import { sendApiRequest } from '../server/httpRequests.js'
 import { createEmail } from './syncFixtures.js'
-
-/** Sends `route` (`POST /auth/code`) to `server` and returns `{ status, body }`. */
-export async function sendApiRequest(server, route, { body, token } = {}) {
-  const [method, path] = route.split(' ')
-  const response = await fetch(server.url + path, {
-    method,
-    headers: {
-      ...(body && { 'Content-Type': 'application/json' }),
-      ...(token && { Authorization: `Bearer ${token}` })
-    },
-    body: body && JSON.stringify(body)
-  })
-  const text = await response.text()
-  return { status: response.status, body: text ? JSON.parse(text) : null }
-}
 
 /** Signs in to the account of `email` without mail, and returns the session with the HTTP calls that use it. */
 export async function createApiClient(server, email = createEmail()) {

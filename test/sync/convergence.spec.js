@@ -3,15 +3,12 @@ import { DAY_MS, MINUTE_MS } from '@yamabiko/core'
 import fc from 'fast-check'
 
 import { startTestServer } from '../server/startTestServer.js'
+import { simulateDate } from '../timing/simulateDate.js'
 import { DEVICE_COUNT, startSimulation } from './startSimulation.js'
+import { FIXTURE_TIMESTAMP } from './syncFixtures.js'
 
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 12)
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1)
-// Only Date is simulated: the server and the sockets need real timers.
-const REAL_TIMER_APIS = [
-  ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'setImmediate', 'clearImmediate'],
-  ...['nextTick', 'queueMicrotask', 'hrtime', 'performance']
-]
 
 const recordSelection = {
   listName: fc.constantFrom('qsos', 'qsos', 'presets', 'blacklistEntries'),
@@ -47,13 +44,11 @@ let server
 
 beforeAll(async () => {
   server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } })
-  jest.useFakeTimers({ doNotFake: REAL_TIMER_APIS })
 })
 
-afterAll(async () => {
-  jest.useRealTimers()
-  await server.close()
-})
+afterAll(() => server.close())
+
+simulateDate(new Date(FIXTURE_TIMESTAMP))
 
 /** A version is final if no edit was based on it. A record has several final versions only after a conflict. */
 function expectNoLostEdit(log, edits) {

@@ -1,8 +1,8 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { text as readText } from 'node:stream/consumers'
 
-import { sendApiRequest } from './apiClient.js'
+import { listenOnLoopback } from '../../dev/listenOnLoopback.js'
+import { sendApiRequest } from '../server/httpRequests.js'
 
 /**
  * Starts a loopback proxy in front of `server`. `requests` lists each request as `{ route, path, body, token }`.
@@ -35,14 +35,13 @@ export async function startFaultProxy(server) {
   // Closing an idle connection could race with its reuse and fail a request that the test expects to succeed.
   httpServer.keepAliveTimeout = 0
   // `unref` lets Jest exit if a test's set-up fails before it can close the proxy.
-  await once(httpServer.listen(0, '127.0.0.1').unref(), 'listening')
+  httpServer.unref()
 
   return {
-    url: `http://127.0.0.1:${httpServer.address().port}`,
+    ...(await listenOnLoopback(httpServer)),
     requests,
     interceptNext: (path, handleRequest) => interceptors.push({ path, handleRequest }),
-    clearInterceptors: () => interceptors.splice(0),
-    close: () => httpServer.close().closeAllConnections()
+    clearInterceptors: () => interceptors.splice(0)
   }
 }
 

@@ -1,4 +1,5 @@
-import { createStoredQso, exportLog, formatAdifRecord, formatZlogRow, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
+import { exportLog, formatAdifRecord, formatZlogRow, readQsos } from '../../../test/logFiles.js'
 
 const exportQso = (overrides, presets) => exportLog('adif', [createStoredQso(overrides)], presets).text
 

@@ -1,4 +1,5 @@
-import { createStoredQso, exportLog, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
+import { exportLog, readQsos } from '../../../test/logFiles.js'
 
 const exportQso = (overrides) => exportLog('hamlog', [createStoredQso(overrides)])
 

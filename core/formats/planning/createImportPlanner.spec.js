@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
-import { createStoredQso, exportLog, formatHamlogRow, readLogContent, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
+import { exportLog, formatHamlogRow, readLogContent, readQsos } from '../../../test/logFiles.js'
 import { isDuplicate } from '../../qsos/duplicates.js'
 import { createImportPlanner } from './createImportPlanner.js'
 import { createRecordBuilder } from './createRecordBuilder.js'

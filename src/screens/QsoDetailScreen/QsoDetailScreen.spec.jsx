@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import { getLocalDate } from '@yamabiko/core'
 
 import { renderApp } from '../../../test/renderApp.jsx'
+import { simulateDate } from '../../../test/timing/simulateDate.js'
 
 async function openDetail(qso = {}) {
   const app = await renderApp({ qsos: [qso] })
@@ -28,11 +28,15 @@ test.each([
   expect(screen.getByText(expected)).toBeOnTheScreen()
 })
 
-test('Mark sent stores today’s date', async () => {
-  const { user, database } = await openDetail()
-  await user.press(screen.getByRole('button', { name: 'Mark sent' }))
-  await screen.findByRole('button', { name: 'Mark not sent' })
-  expect(await database.query('SELECT qslSentDate FROM qsos')).toEqual([{ qslSentDate: getLocalDate() }])
+describe('on 9 January 2027', () => {
+  simulateDate(new Date('2027-01-09T12:00'))
+
+  test('Mark sent stores today’s date', async () => {
+    const { user, database } = await openDetail()
+    await user.press(screen.getByRole('button', { name: 'Mark sent' }))
+    await screen.findByRole('button', { name: 'Mark not sent' })
+    expect(await database.query('SELECT qslSentDate FROM qsos')).toEqual([{ qslSentDate: '2027-01-09' }])
+  })
 })
 
 test('a card that was removed from the queue can be queued again', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 
 import { enterText, getField, pressButton, renderNewForm } from '../../../test/renderQsoForm.js'
+import { simulateDate } from '../../../test/timing/simulateDate.js'
 
 const KNOWN_STATION = { callsign: 'JA1ABC', name: '山田', theirQth: '東京都八王子市', theirAreaCode: '1002' }
 
@@ -12,6 +13,8 @@ async function saveWithReturn(callsign) {
 }
 
 describe('Save and next', () => {
+  simulateDate(new Date('2027-01-09T12:00Z'))
+
   test('reports the callsign and today’s count', async () => {
     await renderNewForm({ qsos: [KNOWN_STATION] })
 

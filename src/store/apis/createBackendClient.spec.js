@@ -1,22 +1,18 @@
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 
+import { listenOnLoopback } from '../../../dev/listenOnLoopback.js'
 import { createBackendClient } from './createBackendClient.js'
 
 let server
 
 async function startBackend(handleRequest, { isOnline = true } = {}) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1')
-  await once(server, 'listening')
-  return createBackendClient({ apiUrl: `http://127.0.0.1:${server.address().port}/`, getIsOnline: () => isOnline })
+  server = await listenOnLoopback(createServer(handleRequest))
+  return createBackendClient({ apiUrl: `${server.url}/`, getIsOnline: () => isOnline })
 }
 
 const respondWith = (status, text) => (_request, response) => response.writeHead(status).end(text)
 
-afterEach(() => {
-  server.closeAllConnections()
-  server.close()
-})
+afterEach(() => server.close())
 
 test('encodes a query value as text', async () => {
   const backend = await startBackend((request, response) => response.end(JSON.stringify(request.url)))

@@ -1,6 +1,4 @@
-import { buildQso, createRecord } from '@yamabiko/core'
-
-import { createQsoInput } from '../../../test/createQsoInput.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
 import { openTestStore } from '../../../test/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { QSO_PAGE_SIZE } from '../qsos/qsoPages.js'
@@ -13,7 +11,7 @@ const AT_TOKYO_SPLIT = '2010-03-31T15:00:00.000Z'
 
 async function openLog(qsoOverrides) {
   const { database, callEndpoint } = await openTestStore()
-  const qsos = qsoOverrides.map((overrides) => createRecord(buildQso(createQsoInput(overrides))))
+  const qsos = qsoOverrides.map((overrides) => createStoredQso(overrides))
   await qsoTable.writeRecords(database, qsos)
   return { database, callEndpoint, qsos }
 }

@@ -1,7 +1,7 @@
-import { buildQso, createRecord, listMunicipalities } from '@yamabiko/core'
+import { listMunicipalities } from '@yamabiko/core'
 import fc from 'fast-check'
 
-import { createQsoInput } from '../../../test/createQsoInput.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
 import { openTestStore } from '../../../test/openTestStore.js'
 import { qsoTable } from '../qsos/qsoRepository.js'
 import { awardApi } from './awardApi.js'
@@ -64,15 +64,15 @@ const CONTACTS = fc.sample(
 
 function createQso({ callsign, theirAreaCode, year, band, mode, qslRcvd, isRemoved }) {
   const datetimeUtc = `${year}-07-01T00:00:00.000Z`
-  const input = createQsoInput({
+  const input = {
     callsign,
     theirAreaCode,
     datetimeUtc,
     frequencyMhz: FREQUENCIES_BY_BAND[band],
     mode,
     qslRcvd
-  })
-  return { ...createRecord(buildQso(input)), deleted: isRemoved }
+  }
+  return { ...createStoredQso(input), deleted: isRemoved }
 }
 
 function countNames(contacts, getName) {

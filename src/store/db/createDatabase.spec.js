@@ -1,4 +1,4 @@
-import { setTimeout as waitMs } from 'node:timers/promises'
+import { setTimeout as waitMilliseconds } from 'node:timers/promises'
 
 import { createMemoryDatabase } from '../../../dev/standIns/memoryDatabase.js'
 import { sqlite3 } from '../../../test/openTestStore.js'
@@ -14,7 +14,7 @@ beforeEach(async () => {
 function runFailingTransaction() {
   return database.runTransaction(async (transaction) => {
     await transaction.query("INSERT INTO notes VALUES ('uncommitted')")
-    await waitMs(10)
+    await waitMilliseconds(10)
     throw new Error('Simulated failure')
   })
 }
@@ -27,14 +27,14 @@ test('a failed transaction writes nothing', async () => {
 })
 
 test('a concurrent query does not read uncommitted rows', async () => {
-  const [, notes] = await Promise.allSettled([runFailingTransaction(), waitMs(1).then(listNotes)])
+  const [, notes] = await Promise.allSettled([runFailingTransaction(), waitMilliseconds(1).then(listNotes)])
   expect(notes.value).toEqual([])
 })
 
 test('a concurrent write survives another transaction’s rollback', async () => {
   await Promise.allSettled([
     runFailingTransaction(),
-    waitMs(1).then(() => database.query("INSERT INTO notes VALUES ('kept')"))
+    waitMilliseconds(1).then(() => database.query("INSERT INTO notes VALUES ('kept')"))
   ])
   expect(await listNotes()).toEqual([{ text: 'kept' }])
 })

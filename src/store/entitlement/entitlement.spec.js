@@ -4,7 +4,7 @@ import { DAY_MS } from '@yamabiko/core'
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage.js'
 import { openTestStore } from '../../../test/openTestStore.js'
 import { startTestServer } from '../../../test/server/startTestServer.js'
-import { waitUntil } from '../../../test/server/waitUntil.js'
+import { waitUntil } from '../../../test/timing/waitUntil.js'
 import { entitlementApi } from './entitlementApi.js'
 import { selectEntitlement, selectIsPremium, selectPlanStatus } from './entitlementSlice.js'
 

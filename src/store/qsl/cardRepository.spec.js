@@ -1,7 +1,6 @@
-import { getLocalDate } from '@yamabiko/core'
-
 import { openTestStore } from '../../../test/openTestStore.js'
 import { createCardInputs, insertCards } from '../../../test/qslFixtures.js'
+import { simulateDate } from '../../../test/timing/simulateDate.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { getQso } from '../qsos/qsoRepository.js'
 import { countQueuedCards, listCards } from './cardPages.js'
@@ -13,6 +12,8 @@ const EXCHANGED = { qslSent: 'sent', qslSentDate: '2026-02-01', qslRcvd: true, q
 let database
 let callEndpoint
 
+simulateDate(new Date('2027-01-09T12:00'))
+
 beforeEach(async () => {
   ;({ database, callEndpoint } = await openTestStore())
 })
@@ -21,8 +22,8 @@ const applyAction = (action, ids) => callEndpoint(qslApi.endpoints.applyCardActi
 const revertEdits = (edits) => callEndpoint(qslApi.endpoints.revertCardEdits, edits)
 
 describe.each([
-  ['markSent', {}, { qslSent: 'sent', qslSentDate: getLocalDate() }],
-  ['markReceived', {}, { qslRcvd: true, qslRcvdDate: getLocalDate() }],
+  ['markSent', {}, { qslSent: 'sent', qslSentDate: '2027-01-09' }],
+  ['markReceived', {}, { qslRcvd: true, qslRcvdDate: '2027-01-09' }],
   ['dequeue', {}, { qslSent: 'no' }],
   ['enqueue', EXCHANGED, { qslSent: 'queued', qslSentDate: null }],
   ['markNotReceived', EXCHANGED, { qslRcvd: false, qslRcvdDate: null }]

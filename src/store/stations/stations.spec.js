@@ -2,6 +2,7 @@ import { addMilliseconds, buildQso, createRecord, MINUTE_MS } from '@yamabiko/co
 import fc from 'fast-check'
 
 import { createQsoInput } from '../../../test/createQsoInput.js'
+import { createStoredQso } from '../../../test/createStoredQso.js'
 import { openTestStore } from '../../../test/openTestStore.js'
 import { qsoTable } from '../qsos/qsoRepository.js'
 import { stationApi } from './stationApi.js'
@@ -16,7 +17,7 @@ async function openLog(contacts) {
   const { database, callEndpoint } = await openTestStore()
   const qsos = contacts.map((contact, index) => {
     const input = typeof contact === 'string' ? { callsign: contact } : contact
-    return createRecord(buildQso(createQsoInput({ datetimeUtc: getDatetime(index), ...input })))
+    return createStoredQso({ datetimeUtc: getDatetime(index), ...input })
   })
   await qsoTable.writeRecords(database, qsos)
   const getSuggestions = (text) => callEndpoint(stationApi.endpoints.suggestStations, { ...HISTORY_OPTIONS, text })

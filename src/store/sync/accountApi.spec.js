@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage.js'
+import { sendApiRequest } from '../../../test/server/httpRequests.js'
 import { startTestServer } from '../../../test/server/startTestServer.js'
-import { createApiClient, sendApiRequest } from '../../../test/sync/apiClient.js'
+import { createApiClient } from '../../../test/sync/apiClient.js'
 import { openDevice } from '../../../test/sync/openDevice.js'
 import { setUpSyncTests } from '../../../test/sync/setUpSyncTests.js'
 import { dropRequest, runBeforeResponse } from '../../../test/sync/startFaultProxy.js'

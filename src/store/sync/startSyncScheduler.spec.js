@@ -1,4 +1,4 @@
-import { setTimeout as waitForDelay } from 'node:timers/promises'
+import { setTimeout as waitMilliseconds } from 'node:timers/promises'
 
 import { setUpSyncTests } from '../../../test/sync/setUpSyncTests.js'
 import { dropRequest, runBeforeResponse } from '../../../test/sync/startFaultProxy.js'
@@ -37,7 +37,7 @@ async function waitForRunAfter(triggerRun) {
 async function expectNoRequestAfterChange() {
   deviceA.proxy.requests.length = 0
   await deviceA.createQso()
-  await waitForDelay(2 * CHANGE_DELAY_MS)
+  await waitMilliseconds(2 * CHANGE_DELAY_MS)
   expect(deviceA.proxy.requests).toEqual([])
 }
 
