@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../dates.js'
 import { deriveAreaCode } from './changeForm.js'
-import { hasTypedDate } from './formTime.js'
+import { getFormTimestamp, hasTypedDate } from './formTime.js'
 import { createForm, formatValues, LOCATION_FIELDS_BY_SIDE, pickFields } from './qsoForm.js'
 
 const MY_STATION_MAX_IDLE_MS = 6 * HOUR_MS
@@ -15,13 +15,15 @@ const MY_STATION_FIELDS = ['myCallsign', 'myAltitudeM', ...Object.values(LOCATIO
 /** Returns what `createNewForm` needs to know of the new contact's `form`, which was saved at `nowMs`. */
 export function buildCarryOver(form, previousCarryOver, nowMs) {
   const isWeatherCarried = form.sources.weather === 'carryOver'
+  // Saving yesterday's draft must not renew its location and weather.
+  const savedAtMs = form.sources.date === 'clock' ? Date.parse(getFormTimestamp(form, nowMs)) : nowMs
   return {
     values: form.values,
     sources: { ...form.sources, weather: 'carryOver' },
     typedDateTimeZone: hasTypedDate(form) ? form.timeZone : null,
-    savedAtMs: nowMs,
-    weatherSetAtMs: isWeatherCarried ? previousCarryOver.weatherSetAtMs : nowMs,
-    isProfileEdited: false
+    savedAtMs,
+    weatherSetAtMs: isWeatherCarried ? previousCarryOver.weatherSetAtMs : savedAtMs,
+    isProfileEdited: form.isProfileEdited
   }
 }
 

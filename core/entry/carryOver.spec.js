@@ -2,6 +2,7 @@ import { createTestForm, FORM_NOW_MS, typeValues } from '../../test/createTestFo
 import { HOUR_MS, MINUTE_MS } from '../dates.js'
 import { buildCarryOver } from './carryOver.js'
 import { applyFill } from './changeForm.js'
+import { resumeDraft } from './formTime.js'
 import { hasFormChanges } from './qsoForm.js'
 
 const stationProfile = { myCallsign: 'JA1QRP', defaultQth: '東京都八王子市', defaultLat: 35.66, defaultLon: 139.32 }
@@ -50,6 +51,11 @@ test('my callsign and location carry over within six idle hours', () => {
 
 test('my callsign and location revert to My station after six idle hours', () => {
   expect(getNextValues(PORTABLE_VALUES, { idleMs: 6 * HOUR_MS })).toMatchObject(PROFILE_VALUES)
+})
+
+test('saving a draft from the day before does not renew its location', () => {
+  const draft = { form: typeValues(createTestForm(), PORTABLE_VALUES), changedAtMs: FORM_NOW_MS - 24 * HOUR_MS }
+  expect(openNextForm(resumeDraft(draft, FORM_NOW_MS)).form.values).toMatchObject(PROFILE_VALUES)
 })
 
 test('a carried position fix does not outlive a typed QTH', () => {

@@ -42,10 +42,19 @@ export const LOCATION_FIELDS_BY_SIDE = {
  * Returns the serializable state of a QSO form, whose `date` and `time` are in `timeZone`.
  * `editedQso` is null for a new contact. `sources` names the origin of each value that the app filled in; a typed
  * value has none, and only a value with a source is ever replaced automatically. `suggestion` is the picked station.
+ * `isProfileEdited` is true if My station was edited while the form was a stored draft.
  */
 export function createForm({ timeZone, values, sources = {}, editedQso = null }) {
   const initialValues = { ...BLANK_VALUES, ...values }
-  return { timeZone, editedQso, initialValues, values: initialValues, sources, suggestion: null }
+  return {
+    timeZone,
+    editedQso,
+    initialValues,
+    values: initialValues,
+    sources,
+    suggestion: null,
+    isProfileEdited: false
+  }
 }
 
 /** Returns `form` with `values` applied. Without a `source`, they count as typed. */

@@ -94,6 +94,14 @@ describe('entrySlice', () => {
     expect(selectDraft(store.getState())).toBeNull()
   })
 
+  test('saving an earlier draft does not override a profile edit', async () => {
+    const { store } = await openTestStore()
+    store.dispatch(updateDraft({ form, nowMs: Date.now() }))
+    store.dispatch(saveStationProfile({ myCallsign: 'JA1QRP', defaultQth: null }))
+    store.dispatch(completeDraft({ form: selectDraft(store.getState()).form, nowMs: Date.now() }))
+    expect(createNextForm(store.getState(), { presets: [] }).values.myCallsign).toBe('JA1QRP')
+  })
+
   test('a profile edit reverts my callsign and keeps the frequency', async () => {
     const { store } = await openTestStore()
     store.dispatch(completeDraft({ form, nowMs: Date.now() }))

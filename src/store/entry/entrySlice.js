@@ -20,7 +20,8 @@ export const entrySlice = createSlice({
     }
   },
   extraReducers: (builder) =>
-    builder.addCase(saveStationProfile, ({ carryOver }) => {
+    builder.addCase(saveStationProfile, ({ carryOver, draft }) => {
+      if (draft) draft.form.isProfileEdited = true
       if (carryOver) carryOver.isProfileEdited = true
     }),
   selectors: { selectDraft: (state) => state.draft }
