@@ -26,14 +26,21 @@ export async function createServer({ settings, pool, providers, logStream }) {
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,
+    // The default refuses the whole body, so one record with a `__proto__` key would block a device's sync.
+    onProtoPoisoning: 'remove',
     frameworkErrors: sendError
   })
   pool.on('error', (error) => app.log.warn({ err: error }, 'An idle database connection was lost'))
 
+  app.removeContentTypeParser('text/plain')
   app.setValidatorCompiler(compileValidator)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'routeNotFound', 'No route matches the request method and path')
+  })
+  // Without this header, a phone's HTTP cache or a CDN may reuse a partial lookup or an earlier weather report.
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header('Cache-Control', 'no-store')
   })
   disableKeepAliveOnClose(app)
   await registerRateLimits(app, settings)

@@ -1,3 +1,6 @@
+import { once } from 'node:events'
+import { request as createRequest } from 'node:http'
+
 import { startTestServer } from '../test/server/startTestServer.js'
 import { waitUntil } from '../test/timing/waitUntil.js'
 
@@ -31,6 +34,26 @@ describe('responses', () => {
   test('rejects malformed JSON', async () => {
     const options = { method: 'POST', headers: { 'Content-Type': 'application/json' }, body: '{' }
     expect(await getError('/auth/code', options)).toMatchObject({ status: 400, code: 'invalidRequest' })
+  })
+
+  test('rejects a body that is not declared as JSON', async () => {
+    const error = await getError('/auth/code', { method: 'POST', body: '{}' })
+    expect(error).toMatchObject({ status: 415, code: 'unsupportedMediaType' })
+  })
+
+  test.each(['/weather?lat=35&lon=139', '/lookup/W1AW', '/sync/pull'])('forbids HTTP caching of %s', async (path) => {
+    expect((await fetch(server.url + path)).headers.get('Cache-Control')).toBe('no-store')
+  })
+
+  test('does not log an aborted upload as a server failure', async () => {
+    const headers = { 'Content-Type': 'application/json', Expect: '100-continue' }
+    const upload = createRequest(`${server.url}/auth/code`, { method: 'POST', headers })
+    upload.on('continue', () => upload.destroy())
+    await once(upload, 'error')
+
+    await fetch(`${server.url}/health`)
+
+    expect(server.logRecords.filter((record) => record.err)).toEqual([])
   })
 
   test('names the field that failed validation', async () => {

@@ -28,7 +28,8 @@ export async function runTransaction(pool, operation) {
   const client = await pool.connect()
   let rollbackError
   try {
-    await client.query('BEGIN')
+    // If this host loses power, PostgreSQL would otherwise hold the transaction's locks until TCP keep-alive fails.
+    await client.query(`BEGIN; SET LOCAL idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`)
     const result = await operation(client)
     await client.query('COMMIT')
     return result

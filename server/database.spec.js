@@ -1,8 +1,10 @@
 import { createTestDatabase } from '../test/server/createTestDatabase.js'
 import { startDatabaseProxy } from '../test/server/startDatabaseProxy.js'
 import { startTestServer } from '../test/server/startTestServer.js'
+import { createApiClient } from '../test/sync/apiClient.js'
+import { createWireQsos } from '../test/sync/syncFixtures.js'
 import { waitUntil } from '../test/timing/waitUntil.js'
-import { isDatabaseUnavailable, runTransaction } from './database.js'
+import { createPool, isDatabaseUnavailable, runTransaction } from './database.js'
 import { migrateDatabase } from './migrateDatabase.js'
 
 let testDatabase
@@ -31,6 +33,18 @@ describe('migrateDatabase', () => {
     const results = await Promise.all([1, 2].map(() => migrateDatabase(testDatabase.databaseUrl)))
     expect(results.flat().filter((name) => name.startsWith('001_'))).toHaveLength(1)
   })
+
+  test('applies no migration if a later one fails', async () => {
+    const pool = createPool({ DATABASE_URL: testDatabase.databaseUrl })
+    await pool.query('CREATE TABLE records ()')
+
+    const message = await migrateDatabase(testDatabase.databaseUrl).catch((error) => error.message)
+
+    const { rows } = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1")
+    await pool.end()
+    expect(message).toMatch(/^A database migration failed.*"records"/)
+    expect(rows.map((row) => row.tablename)).toEqual(['migrations', 'records'])
+  })
 })
 
 describe('runTransaction', () => {
@@ -50,6 +64,12 @@ describe('runTransaction', () => {
     await expect(transaction).rejects.toThrow('Simulated failure')
     expect(await listNumbers()).toEqual([])
   })
+
+  test('lets PostgreSQL end a transaction that stays idle', async () => {
+    const sql = 'SHOW idle_in_transaction_session_timeout'
+    const { rows } = await runTransaction(server.pool, (client) => client.query(sql))
+    expect(rows).toEqual([{ idle_in_transaction_session_timeout: '30s' }])
+  })
 })
 
 describe('when PostgreSQL restarts', () => {
@@ -66,6 +86,24 @@ describe('when PostgreSQL restarts', () => {
     await waitUntil(() => server.pool.totalCount === 0)
     await proxy.resumeListening()
     expect((await fetch(`${server.url}/health`)).status).toBe(200)
+  })
+
+  test('stores every push that it acknowledges under load', async () => {
+    const client = await createApiClient(server)
+    const pushes = Array.from({ length: 50 }, async () => {
+      const qsos = createWireQsos(100)
+      return { ids: qsos.map((qso) => qso.id), ...(await client.pushRecords({ qsos })) }
+    })
+
+    await Promise.race(pushes)
+    await proxy.stopListening()
+    const results = await Promise.all(pushes)
+    await proxy.resumeListening()
+
+    const storedIds = new Set((await client.pullAllQsos()).map((qso) => qso.id))
+    const acknowledgedIds = results.filter(({ status }) => status === 200).flatMap(({ ids }) => ids)
+    expect(new Set(results.map(({ status }) => status))).toEqual(new Set([200, 503]))
+    expect(acknowledgedIds.filter((id) => !storedIds.has(id))).toEqual([])
   })
 
   test('reports a connection that is lost between the statements of a transaction as unavailable', async () => {

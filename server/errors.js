@@ -12,8 +12,10 @@ export class HttpError extends Error {
   }
 }
 
-function convertToHttpError(error) {
+function convertToHttpError(error, request) {
   if (error instanceof HttpError) return error
+  // This error has the code ECONNRESET, like a lost database connection.
+  if (error === request.raw.errored) return new HttpError(400, 'invalidRequest', 'The client aborted the request')
   // An upstream client's error can have a `statusCode` too, which says nothing about this request.
   if (error.name === 'FastifyError' && error.statusCode < 500) {
     return new HttpError(error.statusCode, ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalidRequest', error.message)
@@ -23,7 +25,7 @@ function convertToHttpError(error) {
 }
 
 export function sendError(error, request, reply) {
-  const { statusCode, code, message } = convertToHttpError(error)
+  const { statusCode, code, message } = convertToHttpError(error, request)
   if (statusCode >= 500) request.log.error({ err: error }, 'Request failed')
   return reply.code(statusCode).send({ error: { code, message } })
 }

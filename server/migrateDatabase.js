@@ -23,6 +23,8 @@ export async function migrateDatabase(databaseUrl) {
       log: () => {}
     })
     return migrations.map((migration) => migration.name)
+  } catch (error) {
+    throw new Error(`A database migration failed, so none was applied: ${error.message}`, { cause: error })
   } finally {
     await client.end()
   }

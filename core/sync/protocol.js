@@ -21,7 +21,7 @@ export function mapRecordLists(createValue) {
 }
 
 // Messages leave their records to `parseRecord`, so that an invalid record does not block the others.
-export const recordListsSchema = z.object(
+const recordListsSchema = z.object(
   mapRecordLists(() =>
     z
       .array(z.unknown())
@@ -29,6 +29,9 @@ export const recordListsSchema = z.object(
       .transform((records) => records ?? [])
   )
 )
+
+// Ignoring an unknown list would acknowledge records that were not stored.
+export const pushRequestSchema = z.strictObject(recordListsSchema.shape)
 
 export const pullResponseSchema = recordListsSchema.extend({ cursor: z.string().min(1), hasMore: z.boolean() })
 

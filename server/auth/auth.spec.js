@@ -211,6 +211,12 @@ describe('authorization', () => {
     expect((await otherClient.pullPage()).status).toBe(200)
   })
 
+  test('DELETE /auth/token accepts a JSON content type without a body', async () => {
+    const { session } = await createApiClient(server, email)
+    const headers = { Authorization: `Bearer ${session.token}`, 'Content-Type': 'application/json' }
+    expect((await fetch(`${server.url}/auth/token`, { method: 'DELETE', headers })).status).toBe(204)
+  })
+
   test('DELETE /account erases the account with its tokens and records', async () => {
     const client = await createApiClient(server, email)
     await client.pushRecords({ qsos: [createWireQso()] })

@@ -40,6 +40,8 @@ function createSignInRouteOptions(bodyShape) {
 
 async function registerAccountRoutes(app, { pool }) {
   requireAuthentication(app, pool)
+  // Many HTTP clients send `Content-Type: application/json` without a body, which the JSON parser refuses.
+  app.addContentTypeParser('application/json', async () => null)
 
   app.delete('/auth/token', async (request, reply) => {
     await revokeToken(pool, request.session.tokenHash)

@@ -9,8 +9,7 @@ export function createUnauthorizedError() {
 export function requireAuthentication(app, pool) {
   app.decorateRequest('session', null)
   // `preParsing` follows the rate limit's `onRequest` hook, so requests with a bad token are limited too.
-  app.addHook('preParsing', async (request, reply) => {
-    reply.header('Cache-Control', 'no-store')
+  app.addHook('preParsing', async (request) => {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]
     request.session = token ? await findSession(pool, token) : null
     if (!request.session) throw createUnauthorizedError()

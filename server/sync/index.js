@@ -1,5 +1,5 @@
 import compress from '@fastify/compress'
-import { MAX_BATCH_BYTES, recordListsSchema } from '@yamabiko/core/sync'
+import { MAX_BATCH_BYTES, pushRequestSchema } from '@yamabiko/core/sync'
 import { z } from 'zod'
 
 import { requireAuthentication } from '../auth/requireAuthentication.js'
@@ -19,7 +19,7 @@ export async function registerRoutes(app, { pool }) {
 
   app.post(
     '/sync/push',
-    { schema: { body: recordListsSchema }, bodyLimit: MAX_BATCH_BYTES, config: ROUTE_CONFIG },
+    { schema: { body: pushRequestSchema }, bodyLimit: MAX_BATCH_BYTES, config: ROUTE_CONFIG },
     (request) => pushRecords(pool, request.session.accountId, request.body)
   )
 

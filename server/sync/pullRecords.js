@@ -23,7 +23,9 @@ const PAGE_SQL = `
 function getCursorRevision(cursor, session) {
   if (cursor === '') return 0
   const match = CURSOR_PATTERN.exec(cursor)
-  if (!match) throw new HttpError(400, 'invalidRequest', 'querystring.since: Invalid cursor')
+  if (!match) {
+    throw new HttpError(400, 'invalidRequest', 'querystring.since: Expected an empty value or the cursor of a pull')
+  }
   const revision = Number(match[2])
   // A revision that the account has not reached also reveals a restored database.
   if (match[1] !== session.syncEpoch || revision > session.revision) {

@@ -108,6 +108,16 @@ describe('POST /sync/push', () => {
     expect((await client.pushRecords({ qsos: 'none' })).status).toBe(400)
   })
 
+  test('answers 400 to an unknown list instead of acknowledging its records', async () => {
+    const { status, body } = await client.pushRecords({ contacts: [qso] })
+    expect([status, body.error.message]).toEqual([400, expect.stringContaining('contacts')])
+  })
+
+  test('a __proto__ key does not block the push', async () => {
+    await pushQsos({ ...qso, sourceFields: { csv: { ['__proto__']: 'text' } } })
+    expect(await client.pullAllQsos()).toMatchObject([qso])
+  })
+
   test("neither overwrites nor reveals another account's record with the same id", async () => {
     const otherClient = await createApiClient(server)
     await pushQsos(qso)
