@@ -1,3 +1,5 @@
+import { createDistinctRows, createHamlogText } from '../hamlogFiles.js'
+
 export async function openSettingsScreen({ t, openTab, pressButton }, titleKey) {
   await openTab('Settings')
   await pressButton(t(titleKey))
@@ -32,4 +34,16 @@ export async function suspendStatement({ page }, sqlText, passCount) {
     waitUntilSuspended: () => page.waitForFunction(() => 'resumeStatement' in globalThis),
     resumeStatement: () => page.evaluate(() => globalThis.resumeStatement())
   }
+}
+
+/** Starts an import of 1,000 contacts and suspends it after several pages, until `resumeStatement()`. */
+export async function startSuspendedImport(app) {
+  // A small cache makes SQLite write the uncommitted pages to its files.
+  await app.queryDatabase('PRAGMA cache_size = 10')
+  await openSettingsScreen(app, 'importing.title')
+  await chooseImportFile(app, createHamlogText(createDistinctRows(1000)))
+  const { waitUntilSuspended, resumeStatement } = await suspendStatement(app, 'INSERT INTO qsos', 2)
+  await app.pressButton('Import 1,000 contacts')
+  await waitUntilSuspended()
+  return { resumeStatement }
 }

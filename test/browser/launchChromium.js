@@ -22,6 +22,22 @@ function findChromium() {
   return executablePath
 }
 
+const getLaunchOptions = () => ({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS })
+
 export function launchChromium() {
-  return chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS })
+  return chromium.launch(getLaunchOptions())
+}
+
+/** Launches a Chromium that keeps its storage on disk in `profileDirectory`, and returns its only context. */
+export function launchPersistentChromium(profileDirectory, contextOptions) {
+  return chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions })
+}
+
+/** Sends SIGKILL to every process of `browser`, which Playwright starts as the leader of a process group. */
+export async function killChromium(browser) {
+  const session = await browser.newBrowserCDPSession()
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo')
+  const disconnection = new Promise((resolve) => browser.once('disconnected', resolve))
+  process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL')
+  await disconnection
 }

@@ -79,10 +79,10 @@ function createAppDriver(page, language) {
  * Opens the app on a new simulated device and returns its driver. `config` overrides the config service, `actions`
  * are dispatched after start-up, and the options not named here are passed to `seedLog`.
  */
-export async function openPreviewApp({ browser, url, pageErrors }, options = {}) {
+export async function openPreviewApp({ createContext, url, pageErrors }, options = {}) {
   const { language = 'en', colorScheme = 'light', width = 390, ...deviceOptions } = options
   const { config, isOnline, databaseFault, actions = [], ...seed } = deviceOptions
-  const context = await browser.newContext({
+  const context = await createContext({
     viewport: getViewport(width),
     colorScheme,
     locale: LOCALE_BY_LANGUAGE[language],

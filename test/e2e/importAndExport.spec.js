@@ -2,24 +2,11 @@ import { readFile } from 'node:fs/promises'
 
 import iconv from 'iconv-lite'
 
-import { chooseImportFile, openSettingsScreen, suspendStatement } from '../browser/fileTransfers.js'
+import { chooseImportFile, openSettingsScreen, startSuspendedImport } from '../browser/fileTransfers.js'
 import { createDistinctRows, createHamlogText } from '../hamlogFiles.js'
 import { openApp } from './openApp.js'
 
 const listCallsigns = async (app) => (await app.queryDatabase('SELECT callsign FROM qsos')).map((qso) => qso.callsign)
-
-/** Starts an import into a log of JA7XYZ and suspends it after several pages. */
-async function startSuspendedImport() {
-  const app = await openApp({ qsos: [{ callsign: 'JA7XYZ' }] })
-  // A small cache makes SQLite write the uncommitted pages to its files.
-  await app.queryDatabase('PRAGMA cache_size = 10')
-  await openSettingsScreen(app, 'importing.title')
-  await chooseImportFile(app, createHamlogText(createDistinctRows(1000)))
-  const { waitUntilSuspended, resumeStatement } = await suspendStatement(app, 'INSERT INTO qsos', 2)
-  await app.pressButton('Import 1,000 contacts')
-  await waitUntilSuspended()
-  return { ...app, resumeStatement }
-}
 
 describe('acceptance checks', () => {
   test('8. Duplicate import', async () => {
@@ -60,23 +47,13 @@ describe('acceptance checks', () => {
   })
 })
 
-describe('an interrupted import', () => {
-  it('adds nothing after Cancel', async () => {
-    const app = await startSuspendedImport()
+test('an import adds nothing after Cancel', async () => {
+  const app = await openApp({ qsos: [{ callsign: 'JA7XYZ' }] })
+  const { resumeStatement } = await startSuspendedImport(app)
 
-    await app.pressButton('Cancel')
-    await app.resumeStatement()
+  await app.pressButton('Cancel')
+  await resumeStatement()
 
-    await app.page.getByText('Cancelled. Your log is unchanged.').waitFor()
-    expect(await listCallsigns(app)).toEqual(['JA7XYZ'])
-  })
-
-  it('adds nothing after the app is killed', async () => {
-    const app = await startSuspendedImport()
-
-    await app.restartApp()
-
-    expect(await listCallsigns(app)).toEqual(['JA7XYZ'])
-    expect(await app.queryDatabase('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }])
-  })
+  await app.page.getByText('Cancelled. Your log is unchanged.').waitFor()
+  expect(await listCallsigns(app)).toEqual(['JA7XYZ'])
 })
