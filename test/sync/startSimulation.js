@@ -17,7 +17,9 @@ export const DEVICE_COUNT = 3
 const WRITERS_BY_LIST_NAME = {
   qsos: {
     textField: 'remarks',
-    createRecord: (transaction, text) => insertQso(transaction, createQsoInput({ remarks: text })),
+    // Distinct callsigns, because concurrent deletions of two duplicates conflict with each other.
+    createRecord: (transaction, text) =>
+      insertQso(transaction, createQsoInput({ callsign: text.replace('edit ', 'JA1A'), remarks: text })),
     editRecord: (transaction, text, { id }) => updateQso(transaction, { id, changes: { remarks: text } })
   },
   presets: {

@@ -1,4 +1,4 @@
-import { DUPLICATE_WINDOW_MS, isDuplicate } from '@yamabiko/core'
+import { DUPLICATE_WINDOW_MS, isDuplicate, reviseRecord } from '@yamabiko/core'
 import { mergeDuplicateQsos } from '@yamabiko/core/sync'
 
 import { qsoTable } from '../qsos/qsoRepository.js'
@@ -59,9 +59,36 @@ export async function dismissDuplicatePairs(executor) {
   await executor.query('DELETE FROM duplicateQsos')
 }
 
+function isSameContact(qso, otherQso) {
+  return isDuplicate(qso, otherQso) && qso.mode === otherQso.mode
+}
+
+/**
+ * Returns a newer version of each stored contact that a pulled tombstone is about to delete while this device's
+ * deletion of its duplicate is pending. Each device meant to retain one copy, and both deletions together leave none.
+ */
+export async function reviseLastCopies(transaction, pulledQsos) {
+  const tombstonesById = new Map(pulledQsos.filter((qso) => qso.deleted).map((qso) => [qso.id, qso]))
+  if (tombstonesById.size === 0) return []
+  const storedQsos = await qsoTable.getRecords(transaction, [...tombstonesById.keys()])
+  const liveQsos = storedQsos.filter((qso) => !qso.deleted && qso.updatedAt <= tombstonesById.get(qso.id).updatedAt)
+  if (liveQsos.length === 0) return []
+
+  // A copy that the other device deleted too is not one that it meant to retain.
+  const deletedCopies = await qsoTable.selectRecords(
+    transaction,
+    `INDEXED BY pendingQsos WHERE isPending = 1 AND deleted = 1
+     AND callsign IN (SELECT value FROM json_each(?)) AND id NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(liveQsos.map((qso) => qso.callsign)), JSON.stringify([...tombstonesById.keys()])]
+  )
+  return liveQsos
+    .filter((qso) => deletedCopies.some((deletedCopy) => isSameContact(qso, deletedCopy)))
+    .map((qso) => reviseRecord(tombstonesById.get(qso.id), qso))
+}
+
 /** Either contact may have been edited or deleted since the pair was found. */
 function isMergeable(qso, otherQso) {
-  return !qso.deleted && !otherQso.deleted && isDuplicate(qso, otherQso) && qso.mode === otherQso.mode
+  return !qso.deleted && !otherQso.deleted && isSameContact(qso, otherQso)
 }
 
 async function mergeNextPairs(transaction) {

@@ -66,6 +66,45 @@ test('does not merge a contact that was corrected after the offer', async () => 
   expect(await deviceB.listCallsigns()).toEqual(['JA1ABC', 'JA2QRB'])
 })
 
+describe('a merge on one device and a concurrent deletion on another', () => {
+  let copyIds
+
+  beforeEach(async () => {
+    copyIds = (await createCopiesAndSync()).map((qso) => qso.id).sort()
+    await deviceA.runSync()
+    await mergeDuplicates(deviceB)
+  })
+
+  describe.each([
+    ['deleting', () => [deviceA, deviceB, deviceA]],
+    ['merging', () => [deviceB, deviceA, deviceB]]
+  ])('if the %s device syncs first', (_, getSyncOrder) => {
+    async function deleteAndSync(ids) {
+      for (const id of ids) await deviceA.deleteQso(id)
+      for (const device of getSyncOrder()) await device.runSync()
+      return [await deviceA.listCallsigns(), await deviceB.listCallsigns()]
+    }
+
+    test.each([0, 1])('deleting copy %i leaves one contact', async (copyIndex) => {
+      expect(await deleteAndSync([copyIds[copyIndex]])).toEqual([['JA1ABC'], ['JA1ABC']])
+    })
+
+    test('deleting both copies leaves none', async () => {
+      expect(await deleteAndSync(copyIds)).toEqual([[], []])
+    })
+  })
+})
+
+test('a merged contact can be deleted on another device', async () => {
+  await createCopiesAndSync()
+  await mergeDuplicates(deviceB)
+  for (const device of [deviceB, deviceA]) await device.runSync()
+  const [mergedQso] = await deviceA.listQsos()
+  await deviceA.deleteQso(mergedQso.id)
+  for (const device of [deviceA, deviceB]) await device.runSync()
+  expect(await deviceB.listQsos()).toEqual([])
+})
+
 test('two devices that sync at once and both accept the offer converge on one complete contact', async () => {
   await deviceA.createQso({ name: 'Taro' })
   await deviceB.createQso({ qslRcvd: true })

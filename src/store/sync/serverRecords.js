@@ -1,7 +1,7 @@
 import { calculateDistanceKm, getBand, getMyLocation, getTheirLocation, resolveCountry } from '@yamabiko/core'
 import { parseRecord } from '@yamabiko/core/sync'
 
-import { saveDuplicatePairs } from './duplicateRepository.js'
+import { reviseLastCopies, saveDuplicatePairs } from './duplicateRepository.js'
 
 /** Another program may omit the derived fields. Every device derives the same values, so this is not an edit. */
 function addDerivedFields(qso) {
@@ -57,7 +57,9 @@ export async function applyPulledRecords(transaction, { list, inputs, appVersion
     const stored = getStoredVersion(record)
     return !(stored?.isPending && stored.updatedAt > record.updatedAt)
   })
+  const lastCopies = list.listName === 'qsos' ? await reviseLastCopies(transaction, validRecords) : []
   await list.table.writeRecords(transaction, records, { isPending: false })
+  if (lastCopies.length > 0) await list.table.writeRecords(transaction, lastCopies)
   if (list.listName === 'qsos') {
     const newIds = records.filter((qso) => !qso.deleted && !getStoredVersion(qso)).map((qso) => qso.id)
     await saveDuplicatePairs(transaction, newIds)
