@@ -10,6 +10,8 @@ export async function openDatabase(driver, migrations = MIGRATIONS) {
   await database.query('PRAGMA synchronous = FULL')
   // 32 MiB holds the search index of 200,000 contacts.
   await database.query('PRAGMA cache_size = -32768')
+  // SQLite cannot rely on a writable temporary directory on Android, so a large sort or import would fail there.
+  await database.query('PRAGMA temp_store = MEMORY')
   await applyMigrations(database, migrations)
   return database
 }

@@ -28,3 +28,9 @@ test('a failed migration leaves the schema and rows of the previous version', as
 test('refuses a database from a newer release', async () => {
   await expect(openDatabase(driver, [])).rejects.toMatchObject({ code: 'schemaTooNew' })
 })
+
+test('keeps temporary tables and sorts in memory', async () => {
+  const TEMP_STORE_MEMORY = 2
+  const database = await openDatabase(driver, [CREATE_NOTES])
+  expect(await database.query('PRAGMA temp_store')).toEqual([{ temp_store: TEMP_STORE_MEMORY }])
+})
