@@ -100,7 +100,8 @@ export function CallsignRow() {
 
 const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  callsign: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink` too, Yoga would ignore the `flexBasis` of the row's only flexible child and never wrap.
+  callsign: { flexGrow: 1, maxWidth: '100%' },
   reports: { flexDirection: 'row', gap: spacing.sm },
   error: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs }
 })

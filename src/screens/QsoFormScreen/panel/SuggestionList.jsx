@@ -75,5 +75,5 @@ const createStyles = ({ colors, spacing }) => ({
     backgroundColor: colors.surface
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 }
+  texts: { flexGrow: 1, flexBasis: 140 }
 })
