@@ -81,7 +81,9 @@ export function LogScreen({ navigation }) {
         emptyState={isLogEmpty ? emptyLogState : noResultState}
         contentContainerStyle={styles.list}
       />
-      {!isLogEmpty && <FloatingButton variant="accent" icon="plus" label={t('log.newQso')} onPress={openNewQso} />}
+      {!query.isLoading && !isLogEmpty && (
+        <FloatingButton variant="accent" icon="plus" label={t('log.newQso')} onPress={openNewQso} />
+      )}
       {isFilterSheetOpen && (
         <FilterSheet filters={filters} onChange={setFilters} onDismiss={() => setIsFilterSheetOpen(false)} />
       )}
