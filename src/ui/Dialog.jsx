@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/useStyles.js'
 import { ModalLayer } from './ModalLayer.jsx'
@@ -10,6 +11,7 @@ import { Text } from './Text.jsx'
  */
 export function Dialog({ title, actions, hasUnsavedInput = false, onDismiss, children }) {
   const styles = useStyles(createStyles)
+  const insets = useSafeAreaInsets()
 
   function handleDismiss() {
     if (!hasUnsavedInput) onDismiss()
@@ -17,7 +19,7 @@ export function Dialog({ title, actions, hasUnsavedInput = false, onDismiss, chi
 
   return (
     <ModalLayer label={title} onDismiss={handleDismiss} style={styles.layer}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { marginBottom: insets.bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
@@ -33,9 +35,9 @@ export function Dialog({ title, actions, hasUnsavedInput = false, onDismiss, chi
 const createStyles = ({ colors, spacing, sizes }) => ({
   layer: { alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   dialog: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
-    maxHeight: '100%',
     borderRadius: spacing.xl,
     backgroundColor: colors.surfaceRaised
   },

@@ -1,11 +1,13 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native'
+import { Modal, Pressable, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/useStyles.js'
+import { KeyboardInsetView } from './KeyboardInsetView.jsx'
 
 /**
  * The dimmed layer under a dialog, sheet or menu. It confines screen readers, avoids the keyboard, and calls
- * `onDismiss` for Android's back button and for a tap outside the content. `style` positions the content.
+ * `onDismiss` for Android's back button and for a tap outside the content. `style` positions the content, which
+ * must keep clear of the bottom safe area.
  */
 export function ModalLayer({ label, onDismiss, style, children }) {
   const styles = useStyles(createStyles)
@@ -28,9 +30,9 @@ export function ModalLayer({ label, onDismiss, style, children }) {
         style={[StyleSheet.absoluteFill, styles.backdrop]}
         onPress={onDismiss}
       />
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <KeyboardInsetView bottomInset={insets.bottom} style={styles.layer}>
         <View style={[styles.layer, insetStyle, style]}>{children}</View>
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </Modal>
   )
 }

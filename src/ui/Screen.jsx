@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/useStyles.js'
 import { IconButton } from './IconButton.jsx'
+import { KeyboardInsetView } from './KeyboardInsetView.jsx'
 import { Text } from './Text.jsx'
 
 const ICON_BY_LEADING_ACTION = { back: 'arrow-left', close: 'close' }
@@ -24,7 +25,7 @@ export function Screen({ title, leadingAction, onLeadingAction, actions, headerC
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right }
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
+    <KeyboardInsetView bottomInset={bottomInset} style={styles.screen}>
       <View style={[styles.header, sideInsets, { paddingTop: insets.top }]}>
         <View style={styles.column}>
           <View style={styles.titleRow}>
@@ -54,7 +55,7 @@ export function Screen({ title, leadingAction, onLeadingAction, actions, headerC
       <View style={[footer && styles.footer, sideInsets, { paddingBottom: bottomInset }]}>
         <View style={styles.column}>{footer}</View>
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   )
 }
 

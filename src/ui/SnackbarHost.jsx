@@ -1,9 +1,10 @@
 import { useContext, useEffect } from 'react'
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useStyles } from '../styles/useStyles.js'
+import { KeyboardInsetView } from './KeyboardInsetView.jsx'
 import { SnackbarStateContext, useSnackbar } from './SnackbarProvider.jsx'
 import { Text } from './Text.jsx'
 import { Touchable } from './Touchable.jsx'
@@ -33,7 +34,7 @@ export function SnackbarHost() {
 
   const offsetStyle = { marginBottom: insets.bottom + sizes.bottomBarHeight }
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <KeyboardInsetView style={[StyleSheet.absoluteFill, styles.overlay]}>
       {snackbar && (
         <View
           key={snackbar.key}
@@ -53,7 +54,7 @@ export function SnackbarHost() {
           )}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   )
 }
 
