@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles.js'
+import { capitalizeTypedText } from './capitalizeTypedText.js'
 import { Icon } from './Icon.jsx'
 import { IconButton } from './IconButton.jsx'
 
@@ -21,7 +22,7 @@ export function SearchField({ label, value, onChangeText, accessory, textVariant
         role="searchbox"
         aria-label={label}
         value={value}
-        onChangeText={onChangeText}
+        onChangeText={(text) => onChangeText(capitalizeTypedText(text, inputProps))}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}

@@ -3,6 +3,7 @@ import { Platform, Pressable, TextInput, View } from 'react-native'
 import { useTheme } from 'react-native-paper'
 
 import { useStyles } from '../styles/useStyles.js'
+import { capitalizeTypedText } from './capitalizeTypedText.js'
 import { Text } from './Text.jsx'
 
 /** TextInput props for callsigns and other codes: an ASCII keyboard without suggestions, autofill or conversion. */
@@ -32,6 +33,7 @@ export function TextField({
   textVariant = 'body',
   focusColor = 'primary',
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -73,6 +75,7 @@ export function TextField({
             cursorColor={colors[focusColor]}
             {...inputProps}
             style={[styles.input, fontStyle, inputProps.multiline && styles.multilineInput]}
+            onChangeText={(text) => onChangeText(capitalizeTypedText(text, inputProps))}
             onFocus={handleFocus}
             onBlur={handleBlur}
           />

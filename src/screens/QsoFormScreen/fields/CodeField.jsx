@@ -8,8 +8,8 @@ import { splitAtSpace } from './splitAtSpace.js'
 
 /**
  * The callsign or a report: a large ASCII field that takes the digit row's keys and in which Space moves to
- * `nextFieldName`. Its error is left to the caller. The text is never rewritten during typing, because a phone drops
- * or repeats characters when a controlled input differs from what the keyboard sent.
+ * `nextFieldName`. Its error is left to the caller. The text is not normalized during typing, because a keyboard that
+ * composes words drops or repeats characters when a controlled input differs from what it sent.
  */
 export function CodeField({ fieldName, nextFieldName, ...fieldProps }) {
   const formStore = useFormStore()
