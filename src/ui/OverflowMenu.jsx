@@ -4,12 +4,15 @@ import { Menu, useTheme } from 'react-native-paper'
 
 import { Icon } from './Icon.jsx'
 import { IconButton } from './IconButton.jsx'
+import { useBackButton } from './useBackButton.js'
 
 /** The header's menu of further actions. Each of `items` is `{ icon, label, isDestructive, onPress }`. */
 export function OverflowMenu({ items }) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const [isOpen, setIsOpen] = useState(false)
+  // Paper's own handler does not consume the press, which would also leave the screen.
+  useBackButton(isOpen, () => setIsOpen(false))
 
   function selectItem(item) {
     setIsOpen(false)
@@ -20,6 +23,8 @@ export function OverflowMenu({ items }) {
     <Menu
       visible={isOpen}
       anchorPosition="bottom"
+      // An edge-to-edge window already measures the anchor from the top of the screen.
+      statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       onDismiss={() => setIsOpen(false)}
       anchor={

@@ -3,9 +3,8 @@ import { MAX_CALLSIGN_LENGTH, normalizeCallsign } from '@yamabiko/core'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { ASCII_INPUT_PROPS, EmptyState, Screen, SearchField, useSnackbar } from '../../ui/index.js'
+import { ASCII_INPUT_PROPS, EmptyState, Screen, SearchField, useBackButton, useSnackbar } from '../../ui/index.js'
 import { CheckInResults } from './CheckInResults.jsx'
-import { useBackButton } from './useBackButton.js'
 import { useCardAction } from './useCardAction.js'
 
 /** Searches the whole log by callsign. One tap marks a card received and clears the search for the next card. */

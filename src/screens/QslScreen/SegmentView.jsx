@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 
-import { Button, EmptyState, IconButton, Screen } from '../../ui/index.js'
+import { Button, EmptyState, IconButton, Screen, useBackButton } from '../../ui/index.js'
 import { BatchActions } from './BatchActions.jsx'
 import { SegmentBar } from './SegmentBar.jsx'
 import { SegmentList } from './SegmentList.jsx'
 import { SelectAllButton } from './SelectAllButton.jsx'
-import { useBackButton } from './useBackButton.js'
 import { useCardSelection } from './useCardSelection.js'
 
 const EMPTY_ICON_BY_SEGMENT = { queued: 'email-check-outline', sent: 'email-fast-outline', received: 'mailbox-outline' }
