@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useStyles } from '../../styles/useStyles.js'
-import { Button, ConfirmDialog, Dialog, Notice } from '../../ui/index.js'
+import { Button, Dialog, Notice, Text } from '../../ui/index.js'
 
 /**
  * A dialog that edits one small record, with Cancel and Save. `deletion`
@@ -13,10 +13,29 @@ export function RecordDialog({ errorMessage, deletion, onSave, children, ...dial
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false)
+  const closeConfirmation = () => setIsConfirmingDeletion(false)
 
   function confirmDeletion() {
-    setIsConfirmingDeletion(false)
+    closeConfirmation()
     deletion.onConfirm()
+  }
+
+  // The question reuses this Dialog. iOS ignores the dismissal of a Modal while one nested in it is still closing.
+  if (isConfirmingDeletion && deletion) {
+    return (
+      <Dialog
+        title={deletion.title}
+        onDismiss={closeConfirmation}
+        actions={
+          <>
+            <Button variant="text" label={t('common.cancel')} onPress={closeConfirmation} />
+            <Button variant="destructive" label={deletion.confirmLabel} onPress={confirmDeletion} />
+          </>
+        }
+      >
+        <Text color="secondaryText">{deletion.message}</Text>
+      </Dialog>
+    )
   }
 
   return (
@@ -39,16 +58,6 @@ export function RecordDialog({ errorMessage, deletion, onSave, children, ...dial
     >
       {errorMessage && <Notice tone="error" message={errorMessage} />}
       {children}
-      {isConfirmingDeletion && (
-        <ConfirmDialog
-          isDestructive
-          title={deletion.title}
-          message={deletion.message}
-          confirmLabel={deletion.confirmLabel}
-          onConfirm={confirmDeletion}
-          onCancel={() => setIsConfirmingDeletion(false)}
-        />
-      )}
     </Dialog>
   )
 }
