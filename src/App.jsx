@@ -13,6 +13,21 @@ import { selectDisplaySettings, selectLanguage } from './store/settings/settings
 import { LIGHT_COLORS } from './styles/colors.js'
 import { UiProvider } from './ui/index.js'
 
+const storePromisesByServices = new WeakMap()
+
+/**
+ * Android remounts the app when it recreates the activity, as after a change of language or text size.
+ * A second store would share the database connection without sharing its transaction lock.
+ */
+function openStoreOnce(services) {
+  if (!storePromisesByServices.has(services)) {
+    const storePromise = openStore(services)
+    storePromisesByServices.set(services, storePromise)
+    storePromise.catch(() => storePromisesByServices.delete(services))
+  }
+  return storePromisesByServices.get(services)
+}
+
 /** `services` is the app's outside world (see docs/architecture.md). `onStoreOpen` receives the Redux store. */
 export function App({ services, onStoreOpen }) {
   const [{ store, error }, setStartup] = useState({})
@@ -20,7 +35,7 @@ export function App({ services, onStoreOpen }) {
 
   useEffect(() => {
     if (!isOpening) return
-    openStore(services).then(
+    openStoreOnce(services).then(
       (openedStore) => setStartup({ store: openedStore }),
       (openError) => setStartup({ error: serializeError(openError) })
     )
