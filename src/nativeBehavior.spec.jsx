@@ -17,7 +17,7 @@ function simulateBackButton() {
 }
 
 describe('Android', () => {
-  it('shows a typed callsign in upper case', async () => {
+  test('shows a typed callsign in upper case', async () => {
     await renderNewForm()
     jest.replaceProperty(Platform, 'OS', 'android')
 
@@ -27,7 +27,7 @@ describe('Android', () => {
     expect(getField('Callsign')).toHaveDisplayValue('JA1A')
   })
 
-  it('stays on the screen when the back button closes its menu', async () => {
+  test('stays on the screen when the back button closes its menu', async () => {
     const pressBackButton = simulateBackButton()
     await renderApp({ qsos: [{}] })
     await pressButton(/JA1ABC/)
@@ -41,7 +41,7 @@ describe('Android', () => {
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen()
   })
 
-  it('keeps the store when the activity is recreated', async () => {
+  test('keeps the store when the activity is recreated', async () => {
     const { services, store } = await renderApp()
     const onStoreOpen = jest.fn()
 
@@ -54,7 +54,7 @@ describe('Android', () => {
 })
 
 describe('iOS', () => {
-  it('confirms a deletion without presenting a second Modal', async () => {
+  test('confirms a deletion without presenting a second Modal', async () => {
     const { user } = await renderApp({ presets: [{ kind: 'radio', name: 'IC-705' }] })
     await user.press(screen.getByRole('tab', { name: 'Settings' }))
     await pressButton(/^Radios and antennas/)

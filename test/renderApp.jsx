@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native'
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { getStoreDatabase, seedDatabase } from '../dev/sampleLog/seedStore.js'
@@ -42,6 +42,7 @@ export async function renderApp({ services: overrides, actions = [], qsos = [], 
     store = openedStore
     for (const action of actions) store.dispatch(action)
   })
+  await waitFor(() => expect(store).toBeDefined(), { timeout: STARTUP_TIMEOUT_MS })
   await screen.findAllByRole('button', {}, { timeout: STARTUP_TIMEOUT_MS })
   return { ...records, services, store, database: getStoreDatabase(store), user: userEvent.setup() }
 }
