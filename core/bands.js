@@ -54,7 +54,7 @@ const BAND_NAMES_BY_NOMINAL_MHZ = new Map([
   ['5600', '6cm']
 ])
 
-const BAND_EDGES = BANDS.map(({ name, lowerMhz, upperMhz }) => ({
+const NUMERIC_BANDS = BANDS.map(({ name, lowerMhz, upperMhz }) => ({
   name,
   lower: new Decimal(lowerMhz),
   upper: new Decimal(upperMhz),
@@ -62,16 +62,16 @@ const BAND_EDGES = BANDS.map(({ name, lowerMhz, upperMhz }) => ({
   upperFloat: Number(upperMhz)
 }))
 
-/** Returns the lowest row of `BAND_EDGES` that does not end below `frequencyFloat`, or else the last row. */
+/** Returns the lowest row of `NUMERIC_BANDS` that does not end below `frequencyFloat`, or else the last row. */
 function findCandidateEdges(frequencyFloat) {
   let lowIndex = 0
-  let highIndex = BAND_EDGES.length - 1
+  let highIndex = NUMERIC_BANDS.length - 1
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >> 1
-    if (frequencyFloat > BAND_EDGES[middleIndex].upperFloat) lowIndex = middleIndex + 1
+    if (frequencyFloat > NUMERIC_BANDS[middleIndex].upperFloat) lowIndex = middleIndex + 1
     else highIndex = middleIndex
   }
-  return BAND_EDGES[lowIndex]
+  return NUMERIC_BANDS[lowIndex]
 }
 
 /** Keeps the digits as typed. A Japanese keyboard types the decimal point as `。`. */

@@ -1,4 +1,5 @@
 const ASCII_PATTERN = /^[ -~]*$/
+const KANJI_PATTERN = /[\u4e00-\u9fff]/
 
 /** Applies NFKC, so that full-width `ｊａ１` equals `ja1`, and trims white space. */
 export function normalizeText(text) {
@@ -8,4 +9,8 @@ export function normalizeText(text) {
 /** Returns the form in which both a search query and the searched text are compared. */
 export function normalizeSearchText(text) {
   return normalizeText(text).toLowerCase()
+}
+
+export function hasKanji(text) {
+  return KANJI_PATTERN.test(text)
 }

@@ -3,16 +3,18 @@
 
 const textEncoder = new TextEncoder()
 
-function bindParameter({ capi, wasm }, statement, position, value) {
+function bindParameter({ capi, wasm }, statement, parameterIndex, value) {
   if (typeof value !== 'string') {
-    statement.bind(position, value)
+    statement.bind(parameterIndex, value)
     return
   }
   // A UTF-16 code unit takes at most 3 bytes, and an allocation cannot be empty.
   const capacity = value.length * 3 + 1
   const pointer = wasm.alloc(capacity)
   const { written } = textEncoder.encodeInto(value, wasm.heap8u().subarray(pointer, pointer + capacity))
-  statement.db.checkRc(capi.sqlite3_bind_text(statement.pointer, position, pointer, written, capi.SQLITE_WASM_DEALLOC))
+  statement.db.checkRc(
+    capi.sqlite3_bind_text(statement.pointer, parameterIndex, pointer, written, capi.SQLITE_WASM_DEALLOC)
+  )
 }
 
 function readColumn({ capi, wasm }, statementPointer, index) {

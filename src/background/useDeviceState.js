@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { useServices } from '../screens/hooks/useServices.js'
 import { getWriteErrorKey } from '../screens/hooks/useWrite.js'
-import { selectPersistError, setDeviceLanguage, setPersistError } from '../store/runtime/runtimeSlice.js'
+import { selectPersistError, setDeviceLanguage, setPersistError } from '../store/device/deviceSlice.js'
 import { useSnackbar } from '../ui/index.js'
 import { useForegroundListener } from './useForegroundListener.js'
 

@@ -2,9 +2,9 @@ import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 
 import { useServices } from '../screens/hooks/useServices.js'
+import { selectIsOnline } from '../store/device/deviceSlice.js'
 import { useApplyPurchaseMutation, useRefreshEntitlementMutation } from '../store/entitlement/entitlementApi.js'
 import { selectEntitlement } from '../store/entitlement/entitlementSlice.js'
-import { selectIsOnline } from '../store/runtime/runtimeSlice.js'
 import { useForegroundListener } from './useForegroundListener.js'
 
 // A longer delay overflows the timer's signed 32-bit integer and fires at once.

@@ -4,17 +4,11 @@ import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 import { createBackendClient } from './apis/createBackendClient.js'
 import { remoteApi, storeApi } from './apis/storeApi.js'
 import { openDatabase } from './db/openDatabase.js'
+import { deviceSlice, selectIsOnline, setDeviceLanguage, setIsOnline, setPersistError } from './device/deviceSlice.js'
 import { entitlementSlice } from './entitlement/entitlementSlice.js'
 import { entrySlice } from './entry/entrySlice.js'
 import { serializeError } from './errors.js'
 import { reminderSlice } from './reminder/reminderSlice.js'
-import {
-  runtimeSlice,
-  selectIsOnline,
-  setDeviceLanguage,
-  setIsOnline,
-  setPersistError
-} from './runtime/runtimeSlice.js'
 import { settingsSlice } from './settings/settingsSlice.js'
 import { syncSlice } from './sync/syncSlice.js'
 
@@ -33,7 +27,7 @@ async function createPersistedReducer(storage, onWriteError) {
     timeout: 0,
     writeFailHandler: onWriteError
   }
-  return persistReducer(persistConfig, combineSlices(storeApi, remoteApi, runtimeSlice, syncSlice, ...PERSISTED_SLICES))
+  return persistReducer(persistConfig, combineSlices(storeApi, remoteApi, deviceSlice, syncSlice, ...PERSISTED_SLICES))
 }
 
 /**

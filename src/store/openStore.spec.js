@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage.js'
 import { openTestStore } from '../../test/openTestStore.js'
 import { waitUntil } from '../../test/timing/waitUntil.js'
-import { selectPersistError } from './runtime/runtimeSlice.js'
+import { selectPersistError } from './device/deviceSlice.js'
 import { selectLanguage, selectTimeZone, updateDisplaySettings } from './settings/settingsSlice.js'
 
 test('settings survive a restart', async () => {

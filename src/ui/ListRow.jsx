@@ -12,7 +12,6 @@ export function ListRow({
   titleVariant = 'bodyStrong',
   description,
   accessory,
-  isDestructive = false,
   style,
   ...containerProps
 }) {
@@ -21,11 +20,9 @@ export function ListRow({
   const Container = isPressable ? Touchable : View
   return (
     <Container {...containerProps} style={[styles.row, style]}>
-      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'secondaryText'} />}
+      {icon && <Icon name={icon} />}
       <View style={styles.texts}>
-        <Text variant={titleVariant} color={isDestructive ? 'error' : 'text'}>
-          {title}
-        </Text>
+        <Text variant={titleVariant}>{title}</Text>
         {Boolean(description) && (
           <Text variant="caption" color="secondaryText">
             {description}

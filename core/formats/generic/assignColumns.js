@@ -1,6 +1,6 @@
 import { isDateText } from '../values/dates.js'
 import { removeEpochDate } from './createRestorers.js'
-import { findHeaderField, isVagueHeader } from './headerNames.js'
+import { findHeaderField, isAmbiguousHeader } from './headerNames.js'
 
 const SAMPLED_ROW_COUNT = 50
 const MAX_COLUMN_COUNT = 500
@@ -18,10 +18,10 @@ function describeColumns(headers, records) {
   }).filter((column) => column.header !== '' || column.samples.length > 0)
 }
 
-function releaseVagueColumns(columns) {
-  const namedFields = columns.filter((column) => !isVagueHeader(column.header)).map((column) => column.field)
+function unassignAmbiguousColumns(columns) {
+  const namedFields = columns.filter((column) => !isAmbiguousHeader(column.header)).map((column) => column.field)
   for (const column of columns) {
-    if (isVagueHeader(column.header) && namedFields.includes(column.field)) column.field = null
+    if (isAmbiguousHeader(column.header) && namedFields.includes(column.field)) column.field = null
   }
 }
 
@@ -43,7 +43,7 @@ function resolveDateAndTime(columns) {
  */
 export function assignColumns(headers, records, columnFields = {}) {
   const columns = describeColumns(headers, records)
-  releaseVagueColumns(columns)
+  unassignAmbiguousColumns(columns)
   resolveDateAndTime(columns)
 
   const chosenFields = Object.values(columnFields)

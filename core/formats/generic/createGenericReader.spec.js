@@ -51,7 +51,7 @@ describe('columns', () => {
     expect(qsos).toMatchObject([{ theirQth: '高尾山', sourceFields: { csv: { QTH: '八王子' } } }])
   })
 
-  test('a vague header gives way to a precise one', async () => {
+  test('a specific header takes precedence over an ambiguous one', async () => {
     const text =
       'Station,Sent,Time Off,Zone,Call,RST Sent,Date,Time On,Freq\nJA1QRZ,Y,0910,25,JA1QRA,59,20260105,0903,7.025'
     expect(await readQsos(text)).toMatchObject([{ ...QSO, rstSent: '59' }])

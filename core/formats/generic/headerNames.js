@@ -6,7 +6,7 @@ const THEIR_FIELD_PATTERN = /^(callsign|name|their)/
 const MY_OWNER_NAMES = ['my', 'mine', 'me', '自局', '自分', '当局', '自']
 const OWNER_NAMES = [...MY_OWNER_NAMES, 'his', 'their', 'theirs', '相手', '相手局']
 
-// The names are in the form of `getHeaderName`. Each field also answers to its own name.
+// The names are in the form of `getHeaderName`. Each field also matches its own name.
 // As in HAMLOG, "his" report is the one sent and "my" report is the one received.
 // A bare "latitude" is left to the user, because it is the user's own in HAM Support and the other station's elsewhere.
 const HEADER_NAMES_BY_FIELD = {
@@ -57,7 +57,9 @@ const HEADER_NAMES_BY_FIELD = {
 }
 
 // These also have other meanings: "Station" can be mine, and "Sent" can be about the card.
-const VAGUE_HEADER_NAMES = 'station worked start timeoff 時間 sent rcvd received location 住所 code コード'.split(' ')
+const AMBIGUOUS_HEADER_NAMES = 'station worked start timeoff 時間 sent rcvd received location 住所 code コード'.split(
+  ' '
+)
 
 /** The fields that a column of a generic CSV can be assigned to. A `date` column may hold the time too. */
 export const CSV_COLUMN_FIELDS = Object.keys(HEADER_NAMES_BY_FIELD)
@@ -68,9 +70,9 @@ const FIELDS_BY_HEADER_NAME = new Map(
   )
 )
 
-/** Tests whether `header` should give way to any other header of the same field. */
-export function isVagueHeader(header) {
-  return VAGUE_HEADER_NAMES.includes(getHeaderName(header))
+/** Tests whether `header` has lower precedence than any other header of the same field. */
+export function isAmbiguousHeader(header) {
+  return AMBIGUOUS_HEADER_NAMES.includes(getHeaderName(header))
 }
 
 /** `QTH (my)` is `My QTH`, and `Rig (his)` is not my radio. */

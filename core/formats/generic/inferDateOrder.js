@@ -1,6 +1,6 @@
 import { DATE_ORDERS, parseDate } from '../values/dates.js'
 
-const ROWS_PER_STEP = 500
+const DATES_PER_STEP = 500
 const YEAR_FIRST_PATTERN = /^\d{4}/
 
 function listChoices(text, dateOrders) {
@@ -27,7 +27,7 @@ export async function inferDateOrder(records, column, finishStep) {
   const readableCounts = { YMD: 0, DMY: 0, MDY: 0 }
   const questions = []
   for (let index = 0; index < records.length; index++) {
-    if (index % ROWS_PER_STEP === 0) await finishStep()
+    if (index % DATES_PER_STEP === 0) await finishStep()
     const { line, cells } = records[index]
     const value = cells[column.index]?.trim()
     const text = value && column.restoreDate(value)

@@ -11,7 +11,7 @@ export function createImportPlanner(rows) {
   // Two contacts of one backup are never duplicates of each other: their owner chose to keep both.
   const backupIndex = createDuplicateIndex()
   const otherIndex = createDuplicateIndex()
-  const offeredIndex = createDuplicateIndex()
+  const differentModeIndex = createDuplicateIndex()
 
   function addStoredQsos(qsos) {
     for (const qso of qsos) {
@@ -23,8 +23,8 @@ export function createImportPlanner(rows) {
 
   /** A row is offered for its different mode only once, however often the file repeats it. */
   function offerDifferentMode(qso, match) {
-    if (match.mode === qso.mode || offeredIndex.findDuplicate(qso)?.mode === qso.mode) return false
-    offeredIndex.addQso(qso)
+    if (match.mode === qso.mode || differentModeIndex.findDuplicate(qso)?.mode === qso.mode) return false
+    differentModeIndex.addQso(qso)
     return true
   }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { useStyles } from '../../styles/useStyles.js'
 import { Card, IconHeading, ListRow, Screen, ScrollContent, SectionTitle, Text } from '../../ui/index.js'
 import { ExternalLinks } from '../components/ExternalLinks.jsx'
+import { LegalLinks } from '../components/LegalLinks.jsx'
 import { useServices } from '../hooks/useServices.js'
 
 // Each `name` is the heading of a section in NOTICE.md.
@@ -38,12 +39,7 @@ export function AboutScreen({ navigation }) {
             title={t('common.appName')}
             message={t('about.version', { version: config.appVersion })}
           />
-          <ExternalLinks
-            links={[
-              { label: t('subscription.terms'), url: config.termsUrl },
-              { label: t('subscription.privacy'), url: config.privacyUrl }
-            ]}
-          />
+          <LegalLinks />
           <Card title={t('about.sections.services')} style={styles.services}>
             <Text variant="caption">{t('lookup.micNotice')}</Text>
             <Text variant="caption">{t('about.weatherCredit')}</Text>

@@ -24,8 +24,8 @@ function LicenseText({ name }) {
   return (
     <ScrollContent>
       <Card title={name}>
-        {paragraphIndexes.map((paragraphIndex, position) => (
-          <Text key={position} variant="caption" selectable>
+        {paragraphIndexes.map((paragraphIndex, index) => (
+          <Text key={index} variant="caption" selectable>
             {LICENSE_PARAGRAPHS[paragraphIndex]}
           </Text>
         ))}

@@ -61,7 +61,7 @@ export function useImport() {
     cancelTask,
     chooseFile,
     changeReadOptions: (changes) =>
-      showPreview({ ...state, readOptions: { ...state.readOptions, ...changes } }, { isUsuallyInstant: true }),
+      showPreview({ ...state, readOptions: { ...state.readOptions, ...changes } }, { isProgressDeferred: true }),
     confirmImport: (queueUnsentCards) => addRows(importLog, { preview: state.preview, queueUnsentCards }),
     addSkippedRows: () => addRows(addRowsWithDifferentMode, state.report),
     removeAddedRows

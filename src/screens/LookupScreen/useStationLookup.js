@@ -3,8 +3,8 @@ import { isPartialResult, isSearchableCallsign } from '@yamabiko/core/lookup'
 import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
+import { selectIsOnline } from '../../store/device/deviceSlice.js'
 import { useLookUpStationQuery } from '../../store/lookup/lookupApi.js'
-import { selectIsOnline } from '../../store/runtime/runtimeSlice.js'
 
 /** Subscribes to the lookup of the normalized `callsign`. Read `currentData`: `data` can be an earlier callsign's. */
 export function useLookupQuery(callsign, isEnabled) {

@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { useListPresetsQuery } from '../../store/presets/presetApi.js'
 import { useStyles } from '../../styles/useStyles.js'
 import { Button, Icon, ListRow, QueryView, Screen, ScrollContent, SectionTitle, Text } from '../../ui/index.js'
-import { PresetDialog } from './PresetDialog.jsx'
+import { PresetDialog } from '../components/PresetDialog.jsx'
 
 const ICON_BY_KIND = { radio: 'radio-handheld', antenna: 'antenna' }
 

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 
 import { useGetQsoQuery } from '../../store/qsos/qsoApi.js'
-import { Button, Card, EmptyState, QueryView, Screen, ScrollContent, Text } from '../../ui/index.js'
+import { Card, QueryView, Screen, ScrollContent, Text } from '../../ui/index.js'
 import { BlacklistBanner } from '../components/BlacklistBanner.jsx'
+import { MissingQsoState } from '../components/MissingQsoState.jsx'
 import { DetailActions } from './DetailActions.jsx'
 import { DetailHeading } from './DetailHeading.jsx'
 import { DistanceCard } from './DistanceCard.jsx'
@@ -10,19 +11,13 @@ import { QslCard } from './QslCard.jsx'
 import { SignalCard } from './SignalCard.jsx'
 import { MyStationCard, TheirStationCard } from './StationCards.jsx'
 
-export function QsoDetailScreen({ navigation, route }) {
+export function QsoDetailScreen({ route }) {
   const { t } = useTranslation()
   const query = useGetQsoQuery(route.params.qsoId)
   const qso = query.data
 
   function renderContent() {
-    if (!qso) {
-      return (
-        <EmptyState icon="delete-outline" title={t('detail.missing.title')} message={t('detail.missing.message')}>
-          <Button variant="outlined" label={t('common.done')} onPress={() => navigation.goBack()} />
-        </EmptyState>
-      )
-    }
+    if (!qso) return <MissingQsoState />
     return (
       <>
         <BlacklistBanner callsign={qso.callsign} />

@@ -11,7 +11,7 @@ import { useFormStore } from './hooks/formHooks.js'
 import { useDraft } from './hooks/useDraft.js'
 import { useFormExit } from './hooks/useFormExit.js'
 import { useSaveForm } from './hooks/useSaveForm.jsx'
-import { SavedStatus, StatusLine } from './panel/SavedStatus.jsx'
+import { SavedStatus, FormStatus } from './panel/SavedStatus.jsx'
 
 /** Returns the characters typed after `savedText` while the contact was being written: they start the next callsign. */
 function getTypeAhead(text, savedText) {
@@ -70,7 +70,7 @@ export function NewQsoForm({ presets, requestedCallsign }) {
     // Beside a failed write, the previous contact's confirmation would read as this one's.
     if (errorMessage) return null
     if (lastSaved) return <SavedStatus key={lastSaved.qso.id} {...lastSaved} onUndo={reopenUndoneContact} />
-    return resumedDraft && <StatusLine icon="history" message={t('entry.draft.restored')} />
+    return resumedDraft && <FormStatus icon="history" message={t('entry.draft.restored')} />
   }
 
   const draftCallsign = resumedDraft && normalizeCallsign(resumedDraft.form.values.callsign)

@@ -9,7 +9,8 @@ import { createFormStore } from '../../store/entry/formStore.js'
 import { useListPresetsQuery } from '../../store/presets/presetApi.js'
 import { useGetQsoQuery } from '../../store/qsos/qsoApi.js'
 import { selectTimeZone } from '../../store/settings/settingsSlice.js'
-import { Button, EmptyState, QueryView, Screen } from '../../ui/index.js'
+import { QueryView, Screen } from '../../ui/index.js'
+import { MissingQsoState } from '../components/MissingQsoState.jsx'
 import { EditQsoForm } from './EditQsoForm.jsx'
 import { FormStoreContext } from './hooks/formHooks.js'
 import { NewQsoForm } from './NewQsoForm.jsx'
@@ -21,7 +22,7 @@ function createInitialForm(state, { qso, presets, callsign }) {
 }
 
 /** Edits the contact `route.params.qsoId`, or starts a new one, optionally with `route.params.callsign`. */
-export function QsoFormScreen({ navigation, route }) {
+export function QsoFormScreen({ route }) {
   const { t } = useTranslation()
   const store = useStore()
   const { qsoId, callsign = '' } = route.params ?? {}
@@ -45,13 +46,7 @@ export function QsoFormScreen({ navigation, route }) {
   }
   return (
     <Screen title={t(qsoId ? 'entry.editTitle' : 'entry.newTitle')} leadingAction="close">
-      <QueryView query={query}>
-        {() => (
-          <EmptyState icon="delete-outline" title={t('detail.missing.title')} message={t('detail.missing.message')}>
-            <Button variant="outlined" label={t('common.done')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        )}
-      </QueryView>
+      <QueryView query={query}>{() => <MissingQsoState />}</QueryView>
     </Screen>
   )
 }

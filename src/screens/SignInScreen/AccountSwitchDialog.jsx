@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { accountApi } from '../../store/sync/accountApi.js'
-import { MutationDialog } from '../SyncScreen/MutationDialog.jsx'
+import { MutationDialog } from '../components/MutationDialog.jsx'
 
 /** Asks before a log that was synced with one account is added to another. */
 export function AccountSwitchDialog({ accountSwitch: { session, previousEmail }, onClose }) {

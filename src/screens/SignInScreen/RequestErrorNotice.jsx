@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useSelector } from 'react-redux'
 
-import { selectIsOnline } from '../../store/runtime/runtimeSlice.js'
+import { selectIsOnline } from '../../store/device/deviceSlice.js'
 import { Notice } from '../../ui/index.js'
-import { getSyncErrorMessage } from '../SyncScreen/syncLabels.js'
+import { getSyncErrorMessage } from '../components/syncLabels.js'
 
 /** Shows that the device is offline for as long as it is, and otherwise the last request's `error`, if any. */
 export function RequestErrorNotice({ error }) {

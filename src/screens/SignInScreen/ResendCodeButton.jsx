@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Button } from '../../ui/index.js'
-import { useCurrentTimeMs } from '../SyncScreen/useCurrentTimeMs.js'
+import { useCurrentTimeMs } from '../hooks/useCurrentTimeMs.js'
 
 const RESEND_DELAY_SECONDS = 30
 

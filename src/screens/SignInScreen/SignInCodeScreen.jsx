@@ -5,7 +5,7 @@ import { Keyboard, View } from 'react-native'
 
 import { accountApi } from '../../store/sync/accountApi.js'
 import { ActionBar, Button, Card, Notice, Screen, ScrollContent, Text, TextField } from '../../ui/index.js'
-import { getSyncErrorMessage } from '../SyncScreen/syncLabels.js'
+import { getSyncErrorMessage } from '../components/syncLabels.js'
 import { AccountSwitchDialog } from './AccountSwitchDialog.jsx'
 import { RequestErrorNotice } from './RequestErrorNotice.jsx'
 import { ResendCodeButton } from './ResendCodeButton.jsx'

@@ -7,8 +7,7 @@ import { useGetOfferQuery } from '../../store/entitlement/entitlementApi.js'
 import { selectIsPremium } from '../../store/entitlement/entitlementSlice.js'
 import { useStyles } from '../../styles/useStyles.js'
 import { IconHeading, Screen, ScrollContent, Text, useSnackbar } from '../../ui/index.js'
-import { ExternalLinks } from '../components/ExternalLinks.jsx'
-import { useServices } from '../hooks/useServices.js'
+import { LegalLinks } from '../components/LegalLinks.jsx'
 import { FeatureList } from './FeatureList.jsx'
 import { SubscriptionActions } from './SubscriptionActions.jsx'
 import { SubscriptionNotice } from './SubscriptionNotice.jsx'
@@ -23,7 +22,6 @@ function getOfferOutcome({ data, isError, isFetching }) {
 export function SubscriptionScreen({ navigation }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
-  const { config } = useServices()
   const showSnackbar = useSnackbar()
   const isPremium = useSelector(selectIsPremium)
   const offerQuery = useGetOfferQuery(undefined, { skip: isPremium })
@@ -72,12 +70,7 @@ export function SubscriptionScreen({ navigation }) {
           <Text variant="label" color="secondaryText" isCentered>
             {t('subscription.renewalTerms')}
           </Text>
-          <ExternalLinks
-            links={[
-              { label: t('subscription.terms'), url: config.termsUrl },
-              { label: t('subscription.privacy'), url: config.privacyUrl }
-            ]}
-          />
+          <LegalLinks />
         </View>
       </ScrollContent>
     </Screen>

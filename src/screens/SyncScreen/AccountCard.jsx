@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { accountApi } from '../../store/sync/accountApi.js'
 import { Button, ButtonRow, Card, Text, useSnackbar } from '../../ui/index.js'
-import { MutationDialog } from './MutationDialog.jsx'
+import { MutationDialog } from '../components/MutationDialog.jsx'
 
 export function AccountCard({ status: { mode, email, pendingCount, rejectedCount } }) {
   const { t } = useTranslation()

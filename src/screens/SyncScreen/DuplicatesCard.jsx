@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { syncApi, useCountDuplicatesQuery } from '../../store/sync/syncApi.js'
 import { Button, ButtonRow, Card, Text, useSnackbar } from '../../ui/index.js'
-import { MutationDialog } from './MutationDialog.jsx'
+import { MutationDialog } from '../components/MutationDialog.jsx'
 
 const ENDPOINT_BY_CHOICE = { merge: syncApi.endpoints.mergeDuplicates, keep: syncApi.endpoints.dismissDuplicates }
 

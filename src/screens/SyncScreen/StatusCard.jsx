@@ -4,8 +4,8 @@ import { useDispatch, useSelector } from 'react-redux'
 import { runSync } from '../../store/sync/runSync.js'
 import { selectSyncRun } from '../../store/sync/syncSlice.js'
 import { Button, Card, Notice, ProgressBar, Text, ValueGrid } from '../../ui/index.js'
+import { getSyncErrorMessage } from '../components/syncLabels.js'
 import { useFormatters } from '../hooks/useFormatters.js'
-import { getSyncErrorMessage } from './syncLabels.js'
 import { useSyncCondition } from './useSyncCondition.js'
 
 const APPEARANCE_BY_CONDITION = {

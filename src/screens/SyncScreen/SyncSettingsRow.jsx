@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { joinSummary } from '../../i18n/createFormatters.js'
 import { useGetSyncStatusQuery } from '../../store/sync/syncApi.js'
 import { ListRow, Pill } from '../../ui/index.js'
+import { useCurrentTimeMs } from '../hooks/useCurrentTimeMs.js'
 import { useFormatters } from '../hooks/useFormatters.js'
-import { useCurrentTimeMs } from './useCurrentTimeMs.js'
 import { useSyncCondition } from './useSyncCondition.js'
 
 export function SyncSettingsRow() {

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux'
 
-import { selectIsOnline } from '../../store/runtime/runtimeSlice.js'
+import { selectIsOnline } from '../../store/device/deviceSlice.js'
 import { selectSyncRun } from '../../store/sync/syncSlice.js'
 
 function selectSyncCondition(state, status) {

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux'
 
 /**
  * Runs one long store task at a time. `runTask(name, createThunk, argument)` resolves to `{ result }`, `{ error }` or
- * `{ isCancelled }`, and to `{ isIgnored }` while another task runs, so a double tap starts one task.
+ * `{ isCancelled }`, and to `{}` while another task runs, so a double tap starts one task.
  * `progress` is `{ name, fraction }` or null. Leaving the screen cancels the task.
  */
 export function useTask() {
@@ -13,13 +13,13 @@ export function useTask() {
 
   useEffect(() => () => controllerRef.current?.abort(), [])
 
-  /** With `isUsuallyInstant`, progress appears only once the task reports some, so that the screen does not flicker. */
-  async function runTask(name, createThunk, argument, { isUsuallyInstant = false } = {}) {
-    if (controllerRef.current) return { isIgnored: true }
+  /** With `isProgressDeferred`, progress appears only once the task reports some, so that the screen does not flicker. */
+  async function runTask(name, createThunk, argument, { isProgressDeferred = false } = {}) {
+    if (controllerRef.current) return {}
     controllerRef.current = new AbortController()
     const { signal } = controllerRef.current
     const onProgress = (fraction) => setProgress({ name, fraction })
-    if (!isUsuallyInstant) onProgress(0)
+    if (!isProgressDeferred) onProgress(0)
     try {
       return { result: await dispatch(createThunk(argument, { signal, onProgress })) }
     } catch (error) {

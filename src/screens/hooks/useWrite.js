@@ -8,14 +8,14 @@ export function getWriteErrorKey(error) {
 }
 
 /**
- * Returns `[runWrite, { isWriting, errorMessage }]` for a mutation `endpoint`. `runWrite(argument)` resolves to
+ * Returns `[runWrite, { errorMessage }]` for a mutation `endpoint`. `runWrite(argument)` resolves to
  * `{ isSaved, data }`, and ignores a call while another is running, so a double tap writes once.
  * A failure shows in the snackbar, unless the caller shows `errorMessage` and passes `hasInlineError`.
  */
 export function useWrite(endpoint, { hasInlineError = false } = {}) {
   const { t } = useTranslation()
   const showSnackbar = useSnackbar()
-  const [startMutation, { isLoading, error }] = endpoint.useMutation()
+  const [startMutation, { error }] = endpoint.useMutation()
   const isRunningRef = useRef(false)
 
   const runWrite = useCallback(
@@ -30,5 +30,5 @@ export function useWrite(endpoint, { hasInlineError = false } = {}) {
     [startMutation, hasInlineError, showSnackbar, t]
   )
 
-  return [runWrite, { isWriting: isLoading, errorMessage: error ? t(getWriteErrorKey(error)) : null }]
+  return [runWrite, { errorMessage: error ? t(getWriteErrorKey(error)) : null }]
 }

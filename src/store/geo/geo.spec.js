@@ -14,19 +14,19 @@ const SYDNEY = { lat: -33.868835, lon: 151.209296, isApproximate: true }
 
 let server
 let searches
-let duringSearch
+let onSearch
 
 beforeAll(async () => {
   async function findPosition(search) {
     searches.push(search)
-    await duringSearch?.()
+    await onSearch?.()
     return search.text === 'Sydney' ? SYDNEY : null
   }
   server = await startTestServer({ providers: { geocoder: { findPosition } } })
 })
 beforeEach(() => {
   searches = []
-  duringSearch = null
+  onSearch = null
 })
 afterAll(() => server.close())
 
@@ -96,14 +96,14 @@ describe('geocodeQso', () => {
   test('discards the result if the QTH was edited during the search', async () => {
     const { callEndpoint, saveQso, geocodeSavedQso } = await openDevice()
     const qso = await saveQso({ theirQth: 'Sydney' })
-    duringSearch = () => callEndpoint(qsoApi.endpoints.updateQso, { id: qso.id, changes: { theirQth: 'Perth' } })
+    onSearch = () => callEndpoint(qsoApi.endpoints.updateQso, { id: qso.id, changes: { theirQth: 'Perth' } })
     expect(await geocodeSavedQso(qso)).toMatchObject({ theirQth: 'Perth', theirLat: null })
   })
 
   test('does not restore a contact that was deleted during the search', async () => {
     const { callEndpoint, saveQso, geocodeSavedQso } = await openDevice()
     const qso = await saveQso({ theirQth: 'Sydney' })
-    duringSearch = () => callEndpoint(qsoApi.endpoints.setQsoDeleted, { id: qso.id, deleted: true })
+    onSearch = () => callEndpoint(qsoApi.endpoints.setQsoDeleted, { id: qso.id, deleted: true })
     expect(await geocodeSavedQso(qso)).toBeNull()
   })
 

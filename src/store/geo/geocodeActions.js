@@ -1,12 +1,10 @@
-import { editQso, getCallArea, roundGeocodedCenter } from '@yamabiko/core'
+import { editQso, getCallArea, hasKanji, roundGeocodedCenter } from '@yamabiko/core'
 
 import { remoteApi, storeApi } from '../apis/storeApi.js'
 import { StoreError } from '../errors.js'
 import { getQso, qsoTable } from '../qsos/qsoRepository.js'
 import { selectStationProfile, setDefaultPosition } from '../settings/settingsSlice.js'
 import { getGeocodedQth, saveGeocodedQth } from './geocodeCache.js'
-
-const KANJI_PATTERN = /[\u4e00-\u9fff]/
 
 const STATION_FIELD_NAMES = [
   { callsign: 'callsign', qth: 'theirQth', lat: 'theirLat', lon: 'theirLon' },
@@ -39,7 +37,7 @@ async function loadPosition({ database, backend }, place) {
 /** Resolves to the `{ lat, lon }` of a station's `qth`. As a query, concurrent calls share one request. */
 function findPosition(dispatch, qth, callsign) {
   // Kanji alone does not mean Japan: a station in Taipei writes 台北.
-  const isInJapan = KANJI_PATTERN.test(qth) && (!callsign || getCallArea(callsign) !== null)
+  const isInJapan = hasKanji(qth) && (!callsign || getCallArea(callsign) !== null)
   const query = dispatch(geocodeApi.endpoints.findPosition.initiate({ qth, isInJapan }))
   return query.unwrap().finally(query.unsubscribe)
 }

@@ -21,9 +21,4 @@ export const qslApi = storeApi.injectEndpoints({
   })
 })
 
-export const {
-  useCountQueuedCardsQuery,
-  useListCardsInfiniteQuery,
-  useSearchCardsInfiniteQuery,
-  useLazyListCardIdsQuery
-} = qslApi
+export const { useCountQueuedCardsQuery, useListCardsInfiniteQuery, useSearchCardsInfiniteQuery } = qslApi

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit'
 import { resolvePosition } from '@yamabiko/core'
 
+import { selectDeviceLanguage } from '../device/deviceSlice.js'
+
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: {
@@ -39,5 +41,5 @@ export const { selectDisplaySettings, selectTimeZone, selectStationProfile } = s
 /** Returns the language in use: `en` or `ja`. */
 export function selectLanguage(state) {
   const { language } = selectDisplaySettings(state)
-  return language === 'system' ? state.runtime.deviceLanguage : language
+  return language === 'system' ? selectDeviceLanguage(state) : language
 }

@@ -1,5 +1,5 @@
+import { selectIsOnline } from '../device/deviceSlice.js'
 import { serializeError } from '../errors.js'
-import { selectIsOnline } from '../runtime/runtimeSlice.js'
 import { createSyncRun } from './createSyncRun.js'
 import { finishDuplicateSearch } from './duplicateRepository.js'
 import { pullChanges } from './pullChanges.js'

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@yamabiko/core'
 
-import { selectIsOnline } from '../runtime/runtimeSlice.js'
+import { selectIsOnline } from '../device/deviceSlice.js'
 import { runSync } from './runSync.js'
 import { syncApi } from './syncApi.js'
 import { selectSyncRun } from './syncSlice.js'

@@ -10,7 +10,7 @@ import { Button, Icon, Text } from '../../../ui/index.js'
 import { useFormatters } from '../../hooks/useFormatters.js'
 import { useWrite } from '../../hooks/useWrite.js'
 
-export function StatusLine({ icon, iconColor, message, children }) {
+export function FormStatus({ icon, iconColor, message, children }) {
   const styles = useStyles(createStyles)
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message)
@@ -41,16 +41,16 @@ export function SavedStatus({ qso, isUndone, onUndo }) {
     if (isSaved) onUndo()
   }
 
-  if (isUndone) return <StatusLine icon="undo" message={t('entry.saved.undone', { callsign })} />
+  if (isUndone) return <FormStatus icon="undo" message={t('entry.saved.undone', { callsign })} />
   const countKey = date === getToday() ? 'entry.saved.todayCount' : 'entry.saved.dayCount'
   const message = joinSummary([
     t('entry.saved.callsign', { callsign }),
     count && t(countKey, { count, date: formatShortDate(date) })
   ])
   return (
-    <StatusLine icon="check-circle" iconColor="success" message={message}>
+    <FormStatus icon="check-circle" iconColor="success" message={message}>
       <Button variant="text" label={t('common.undo')} onPress={undoSave} />
-    </StatusLine>
+    </FormStatus>
   )
 }
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next'
 
 import { presetApi } from '../../store/presets/presetApi.js'
 import { TextField } from '../../ui/index.js'
-import { RecordDialog } from '../components/RecordDialog.jsx'
 import { useWrite } from '../hooks/useWrite.js'
+import { RecordDialog } from './RecordDialog.jsx'
 
 /** Edits `preset`, or adds one if `preset` is only `{ kind }`. The optional `onSaved` receives the stored preset. */
 export function PresetDialog({ preset, onSaved, onDismiss }) {

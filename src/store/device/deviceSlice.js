@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 /** Device state that is not persisted. */
-export const runtimeSlice = createSlice({
-  name: 'runtime',
+export const deviceSlice = createSlice({
+  name: 'device',
   initialState: { isOnline: false, deviceLanguage: 'en', persistError: null },
   reducers: {
     setIsOnline(state, { payload: isOnline }) {
@@ -17,9 +17,10 @@ export const runtimeSlice = createSlice({
   },
   selectors: {
     selectIsOnline: (state) => state.isOnline,
+    selectDeviceLanguage: (state) => state.deviceLanguage,
     selectPersistError: (state) => state.persistError
   }
 })
 
-export const { setIsOnline, setDeviceLanguage, setPersistError } = runtimeSlice.actions
-export const { selectIsOnline, selectPersistError } = runtimeSlice.selectors
+export const { setIsOnline, setDeviceLanguage, setPersistError } = deviceSlice.actions
+export const { selectIsOnline, selectDeviceLanguage, selectPersistError } = deviceSlice.selectors
