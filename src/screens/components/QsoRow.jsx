@@ -17,15 +17,15 @@ const ICON_BY_QSL_STATUS = {
 }
 
 // Neighbouring bands differ in tone, so that a band change stands out in the list.
-const TONE_BY_BAND = {
-  '80m': 'accent',
-  '40m': 'primary',
-  '20m': 'success',
-  '15m': 'warning',
-  '10m': 'primary',
-  '6m': 'accent',
-  '2m': 'success'
-}
+const TONE_BY_BAND = new Map([
+  ['80m', 'accent'],
+  ['40m', 'primary'],
+  ['20m', 'success'],
+  ['15m', 'warning'],
+  ['10m', 'primary'],
+  ['6m', 'accent'],
+  ['2m', 'success']
+])
 
 /** One contact in a list. `qso` is a row of `selectQsoPage`, and `onPress` receives its id. */
 export const QsoRow = memo(function QsoRow({ qso, onPress }) {
@@ -51,7 +51,7 @@ export const QsoRow = memo(function QsoRow({ qso, onPress }) {
             )}
           </View>
           <View style={styles.lineEnd}>
-            {qso.band && <Pill label={formatBand(qso.band)} tone={TONE_BY_BAND[qso.band]} />}
+            {qso.band && <Pill label={formatBand(qso.band)} tone={TONE_BY_BAND.get(qso.band)} />}
             <Text variant="labelStrong" numberOfLines={1} style={styles.mode}>
               {getModeLabel(qso, t)}
             </Text>

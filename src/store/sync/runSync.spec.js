@@ -70,6 +70,20 @@ describe('transfer', () => {
     expect(await deviceA.getQso(qso.id)).toMatchObject({ band: '40m', country: 'Japan', distanceKm: 402.5, name: null })
   })
 
+  test.each([
+    [{ band: '7MHz' }, { band: '40m' }],
+    [
+      { theirLat: 34.69, myLon: 139.76 },
+      { theirLat: null, myLon: null }
+    ],
+    [{ qslRoute: 'none', qslSent: 'queued' }, { qslSent: 'no' }]
+  ])('stores %j from another program as %j', async (fields, expectedFields) => {
+    const qso = createWireQso(fields)
+    await client.pushRecords({ qsos: [qso] })
+    await syncDevices(deviceA)
+    expect(await deviceA.getQso(qso.id)).toMatchObject(expectedFields)
+  })
+
   test('records the sync time and empties the queue', async () => {
     await deviceA.createQso()
     expect(await deviceA.getStatus()).toMatchObject({ pendingCount: 1, lastSyncedAt: null })

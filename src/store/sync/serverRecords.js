@@ -3,12 +3,18 @@ import { parseRecord } from '@yamabiko/core/sync'
 
 import { reviseLastCopies, saveDuplicatePairs } from './duplicateRepository.js'
 
-/** Another program may omit the derived fields. Every device derives the same values, so this is not an edit. */
-function addDerivedFields(qso) {
+/**
+ * Another program may omit derived fields, or combine values as the app never does. Every device normalizes to the
+ * same values, so this is not an edit.
+ */
+function normalizeQso(qso) {
   if (!qso.callsign) return qso
-  qso.band ??= getBand(qso.frequencyMhz)
+  if (qso.qslRoute === 'none' && qso.qslSent === 'queued') qso.qslSent = 'no'
+  if (qso.theirLat == null || qso.theirLon == null) Object.assign(qso, { theirLat: null, theirLon: null })
+  if (qso.myLat == null || qso.myLon == null) Object.assign(qso, { myLat: null, myLon: null })
+  qso.band = getBand(qso.frequencyMhz) ?? qso.band
   qso.country ??= resolveCountry(qso.callsign)?.name
-  const hasPositions = qso.myLat != null && qso.myLon != null && qso.theirLat != null && qso.theirLon != null
+  const hasPositions = qso.myLat !== null && qso.theirLat !== null
   if (hasPositions) qso.distanceKm ??= calculateDistanceKm(getMyLocation(qso), getTheirLocation(qso))
   return qso
 }
@@ -29,7 +35,7 @@ async function validateRecords(transaction, { list, inputs, appVersion }) {
   const unreadableIds = []
   for (const input of inputs) {
     const { record } = parseRecord(list.listName, input)
-    if (record) records.push(list.listName === 'qsos' ? addDerivedFields(record) : record)
+    if (record) records.push(list.listName === 'qsos' ? normalizeQso(record) : record)
     else unreadableIds.push(typeof input?.id === 'string' ? input.id : '')
   }
   await transaction.query('DELETE FROM unreadableRecords WHERE id IN (SELECT value FROM json_each(?))', [
