@@ -15,17 +15,20 @@ const EMPTY_TAGS = Object.fromEntries([...MAPPED_TAGS, ...FALLBACK_TAGS].map((na
 // A log repeats a few hundred specifiers such as `CALL:6`, so each is parsed once.
 const specifierCache = new Map()
 
-/** Returns `{ name, length, isRead, isKept }` for the text between `<` and `>`, or null. `length` is -1 if absent. */
+/** Returns the specifier for the `text` between `<` and `>`, or null. Its `length` is -1 if absent. */
 function parseSpecifier(text) {
   const match = text.length <= LOOKAHEAD_LENGTH ? SPECIFIER_PATTERN.exec(text) : null
   if (!match) return null
   const name = match[1].trim().toUpperCase()
   const hasValue = match[2] !== undefined && name !== 'EOR' && name !== 'EOH'
   const specifier = {
+    text,
     name,
     length: hasValue ? Number(match[2]) : -1,
+    isCall: name === 'CALL',
     isRead: name in EMPTY_TAGS,
-    isKept: !MAPPED_TAGS.includes(name)
+    isKept: !MAPPED_TAGS.includes(name),
+    successor: null
   }
   if (specifierCache.size >= MAX_CACHED_SPECIFIER_COUNT) specifierCache.clear()
   specifierCache.set(text, specifier)
@@ -68,6 +71,7 @@ export function createAdifTokenizer(encoding) {
   /** Reads the tags of `text` that end before `endLimit`. Returns the index at which the unread text starts. */
   function readTags(text, endLimit) {
     let record = openRecord
+    let previousSpecifier = { successor: null }
     let tagStart = text.indexOf('<')
     while (tagStart !== -1 && tagStart < endLimit) {
       const valueStart = text.indexOf('>', tagStart) + 1
@@ -76,13 +80,19 @@ export function createAdifTokenizer(encoding) {
         break
       }
       const specifierText = text.slice(tagStart + 1, valueStart - 1)
-      const specifier = specifierCache.get(specifierText) ?? parseSpecifier(specifierText)
+      // Records repeat their order of tags, and one comparison is faster than a cache lookup.
+      let specifier = previousSpecifier.successor
+      if (specifier?.text !== specifierText) {
+        specifier = specifierCache.get(specifierText) ?? parseSpecifier(specifierText)
+        previousSpecifier.successor = specifier
+      }
       if (specifier === null) {
         const innerTagStart = text.lastIndexOf('<', valueStart - 1)
         tagStart = innerTagStart > tagStart ? innerTagStart : text.indexOf('<', valueStart)
         continue
       }
 
+      previousSpecifier = specifier
       const { name, length } = specifier
       let nextTagStart = text.indexOf('<', valueStart)
       if (length > MAX_SOURCE_LENGTH) {
@@ -104,7 +114,7 @@ export function createAdifTokenizer(encoding) {
         }
         const value = length === 0 ? '' : text.slice(valueStart, valueEnd).trim()
         if (value) {
-          if (name === 'CALL' && (record.tags.CALL ?? value) !== value) record.isIncomplete = true
+          if (specifier.isCall && (record.tags.CALL ?? value) !== value) record.isIncomplete = true
           if (specifier.isRead) record.tags[name] = value
           if (specifier.isKept) record.otherTags[name] = value
         }
