@@ -19,7 +19,8 @@ const ZLOG_CSV = [
   '2026/01/05,08:30:15,JST,JA1ABC,599,10M,599,11H,1,CW,7,M,11,,True,False,1,,初交信'
 ].join('\r\n')
 
-const GENERIC_CSV = 'コールサイン,日付,時刻,周波数,モード,名前\nｊａ１ａｂｃ,2026/1/5,8:30,７.０２５,CW,"山田, 太郎"\n'
+const GENERIC_CSV =
+  'コールサイン,日付,時刻,周波数,モード,名前\rｊａ１ａｂｃ,2026/1/5,8:30-8:35,７.０２５,CW,"山田, 太郎"\n'
 
 const ADIF = `<ADIF_VER:5>3.1.6 <EOH>
 <CALL:6>VK2QRB <QSO_DATE:8>20251231 <TIME_ON:6>235900 <FREQ:6>14.080 <MODE:4>MFSK <SUBMODE:3>FT4 <RST_SENT:3>-10
