@@ -61,13 +61,13 @@ export function App({ services, onStoreOpen }) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <ThemedApp />
+        <AppContent />
       </Provider>
     </ServicesContext>
   )
 }
 
-function ThemedApp() {
+function AppContent() {
   const language = useSelector(selectLanguage)
   const { theme } = useSelector(selectDisplaySettings)
   return (

@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { BackHandler, Modal, Platform } from 'react-native'
 
 import { mountApp, renderApp } from '../test/renderApp.jsx'
-import { enterText, getField, pressButton, renderNewForm } from '../test/renderQsoForm.js'
+import { enterText, getField, renderNewForm } from '../test/renderQsoForm.js'
+import { pressButton } from '../test/screens/controls.js'
 
 afterEach(() => jest.restoreAllMocks())
 

@@ -31,6 +31,11 @@ export function formatHamlogRow(cells = {}) {
   return `${Object.values({ ...contactCells, ...stationCells, remarks1: '', remarks2: '', flags: '0', ...cells })}\r\n`
 }
 
+/** Returns a Turbo HAMLOG CSV file. An empty object in `rows` duplicates the default contact of `createQsoInput`. */
+export function createHamlogText(rows) {
+  return rows.map(({ callsign = 'JA1ABC', ...cells }) => formatHamlogRow({ call: callsign, ...cells })).join('')
+}
+
 export const ZLOG_HEADER =
   '"Date","Time","TimeZone","CallSign","RSTSent","NrSent","RSTRcvd","NrRcvd","Serial","Mode","Band","Power",' +
   '"Multi1","Multi2","NewMulti1","NewMulti2","Points","Operator","Memo","CQ","Dupe","Reserve","TX","Power2",' +

@@ -1,15 +1,12 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { completeDraft } from '../src/store/entry/entrySlice.js'
 import { qsoTable } from '../src/store/qsos/qsoRepository.js'
 import { createTestForm, typeValues } from './createTestForm.js'
 import { renderApp } from './renderApp.jsx'
+import { pressButton } from './screens/controls.js'
 
 export const getField = (label) => screen.getByLabelText(label)
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }))
-}
 
 /** Focuses the field with `label` and replaces its text. */
 export function enterText(label, text) {

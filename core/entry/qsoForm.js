@@ -1,5 +1,5 @@
 /** The values of a blank form, in screen order. A text field holds its text as typed, and '' when it is empty. */
-export const BLANK_VALUES = {
+const BLANK_VALUES = {
   date: '',
   time: '',
   frequencyMhz: '',

@@ -4,7 +4,7 @@ import { DAY_MS } from '../dates.js'
 import { MAX_RECORD_BYTES } from '../records.js'
 
 /** The keys under which a push or a pulled page lists its records. */
-export const RECORD_LIST_NAMES = ['qsos', 'presets', 'blacklistEntries']
+const RECORD_LIST_NAMES = ['qsos', 'presets', 'blacklistEntries']
 
 /** The limits of one push and of one pulled page. */
 export const MAX_BATCH_RECORD_COUNT = 500

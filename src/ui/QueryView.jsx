@@ -10,7 +10,7 @@ import { EmptyState } from './EmptyState.jsx'
 // Most reads finish within a frame, and a spinner shown for that long is a flicker.
 const SPINNER_DELAY_MS = 200
 
-export function LoadingState() {
+function LoadingState() {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
   const { colors } = useTheme()

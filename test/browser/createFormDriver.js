@@ -1,10 +1,8 @@
 /** Returns the locators and actions of the QSO form in `app`, a driver from `openApp`. */
-export function createFormDriver({ page, t, pressButton }) {
+export function createFormDriver({ page, t, getField, pressButton }) {
   const getControl = (role, name) => page.getByRole(role, { name, exact: true }).filter({ visible: true })
-  const getField = (labelKey, options) => getControl('textbox', t(labelKey, options))
   const callsignField = getField('common.fields.callsign')
   return {
-    getField,
     callsignField,
     getSuggestion: (callsign) =>
       getControl('group', t('entry.suggestions')).getByRole('button').filter({ hasText: callsign }),

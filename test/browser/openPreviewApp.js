@@ -50,6 +50,11 @@ function createAppDriver(page, language) {
     t,
     language,
     waitForStartup,
+
+    /** Returns the visible text field whose label is the translation of `labelKey`. */
+    getField: (labelKey, values) =>
+      page.getByRole('textbox', { name: t(labelKey, values), exact: true }).filter({ visible: true }),
+
     openTab: (routeName) =>
       getControl('tab', t(`common.tabs.${routeName}`))
         .last()

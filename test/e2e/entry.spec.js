@@ -44,8 +44,8 @@ describe('acceptance checks', () => {
 
   test('3. Blacklist warning', async () => {
     const app = await openApp()
-    const { page, t, openTab, pressButton } = app
-    const { callsignField, getField, openNewForm } = createFormDriver(app)
+    const { page, t, getField, openTab, pressButton } = app
+    const { callsignField, openNewForm } = createFormDriver(app)
     await openTab('Settings')
     await pressButton('Blacklist')
     await pressButton(/^Add/)

@@ -1,8 +1,9 @@
-import { chooseImportFile, openSettingsScreen } from '../browser/fileTransfers.js'
-import { createDistinctRows, createHamlogText } from '../hamlogFiles.js'
-import { submitLookup } from '../lookup/lookupActions.js'
+import { submitLookup } from '../browser/lookupSteps.js'
+import { chooseImportFile, openSettingsScreen } from '../browser/settingsSteps.js'
+import { signInAndSync, waitForMessage } from '../browser/syncSteps.js'
+import { createDistinctInputs } from '../createDistinctInputs.js'
+import { createHamlogText } from '../logFiles.js'
 import { createApiClient } from '../sync/apiClient.js'
-import { signInAndSync, waitForMessage } from '../sync/browserSteps.js'
 import { createWireQsos } from '../sync/syncFixtures.js'
 import { openApp, server } from './openApp.js'
 
@@ -28,7 +29,7 @@ describe('a full disk', () => {
   test('stops an import and leaves the log as it was', async () => {
     await fillDisk()
     await openSettingsScreen(app, 'importing.title')
-    await chooseImportFile(app, createHamlogText(createDistinctRows(1000)))
+    await chooseImportFile(app, createHamlogText(createDistinctInputs(1000)))
 
     await app.pressButton('Import 1,000 contacts')
 

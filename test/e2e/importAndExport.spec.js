@@ -2,15 +2,16 @@ import { readFile } from 'node:fs/promises'
 
 import iconv from 'iconv-lite'
 
-import { chooseImportFile, openSettingsScreen, startSuspendedImport } from '../browser/fileTransfers.js'
-import { createDistinctRows, createHamlogText } from '../hamlogFiles.js'
+import { chooseImportFile, openSettingsScreen, startSuspendedImport } from '../browser/settingsSteps.js'
+import { createDistinctInputs } from '../createDistinctInputs.js'
+import { createHamlogText } from '../logFiles.js'
 import { openApp } from './openApp.js'
 
 const listCallsigns = async (app) => (await app.queryDatabase('SELECT callsign FROM qsos')).map((qso) => qso.callsign)
 
 describe('acceptance checks', () => {
   test('8. Duplicate import', async () => {
-    const rows = createDistinctRows(10).map((row) => ({ ...row, name: '山田太郎' }))
+    const rows = createDistinctInputs(10).map((row) => ({ ...row, name: '山田太郎' }))
     const app = await openApp({ qsos: rows.slice(0, 2) })
     await openSettingsScreen(app, 'importing.title')
 

@@ -1,4 +1,4 @@
-import { getFormField, startQso, submitLookup } from '../lookup/lookupActions.js'
+import { startQso, submitLookup } from '../browser/lookupSteps.js'
 import { waitUntil } from '../timing/waitUntil.js'
 import { openApp, server } from './openApp.js'
 
@@ -75,7 +75,7 @@ describe('Lookup tab', () => {
 
 describe('lookup on the QSO form', () => {
   async function saveQso(app) {
-    await getFormField(app, 'entry.fields.frequencyMhz').fill('7.025')
+    await app.getField('entry.fields.frequencyMhz').fill('7.025')
     await app.pressButton(/^Save$/)
     await app.page.getByRole('button', { name: /QSL queued/ }).waitFor()
   }
@@ -104,12 +104,12 @@ describe('lookup on the QSO form', () => {
     const app = await openApp()
     const resumeResponses = mic.pauseResponses()
     await startQso(app, 'JA0QRH')
-    await getFormField(app, 'entry.fields.theirQth').fill('弥彦山')
+    await app.getField('entry.fields.theirQth').fill('弥彦山')
 
     resumeResponses()
     await app.page.getByText('bureau may not forward').waitFor()
 
-    expect(await getFormField(app, 'entry.fields.theirQth').inputValue()).toBe('弥彦山')
+    expect(await app.getField('entry.fields.theirQth').inputValue()).toBe('弥彦山')
   })
 
   test('saves and lists the contact while the lookup is pending', async () => {
@@ -131,7 +131,7 @@ describe('lookup on the QSO form', () => {
     const resumeResponses = mic.pauseResponses()
     await startQso(app, 'JA0QRH')
     await waitUntil(() => mic.requests.length === 2)
-    await getFormField(app, 'common.fields.callsign').fill('JH3QRA')
+    await app.getField('common.fields.callsign').fill('JH3QRA')
     await app.page.getByText('via JA3QRG').waitFor()
 
     resumeResponses()

@@ -3,10 +3,11 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 
 import { openFormInApp } from '../browser/createFormDriver.js'
-import { startSuspendedImport, suspendStatement } from '../browser/fileTransfers.js'
 import { killChromium } from '../browser/launchChromium.js'
+import { startSuspendedImport } from '../browser/settingsSteps.js'
+import { suspendStatement } from '../browser/suspendStatement.js'
+import { openSyncScreen, signInAndSync, waitForMessage } from '../browser/syncSteps.js'
 import { createApiClient } from '../sync/apiClient.js'
-import { openSyncScreen, signInAndSync, waitForMessage } from '../sync/browserSteps.js'
 import { createWireQsos } from '../sync/syncFixtures.js'
 import { openApp, server } from './openApp.js'
 

@@ -1,7 +1,7 @@
 import { splitTimestamp } from '@yamabiko/core'
 
 import { dragRow } from '../browser/dragRow.js'
-import { createCardInputs } from '../qslFixtures.js'
+import { createDistinctInputs } from '../createDistinctInputs.js'
 import { openApp } from './openApp.js'
 
 const SENT_CARDS_SQL = "SELECT callsign, qslSentDate FROM qsos WHERE qslSent = 'sent'"
@@ -10,7 +10,7 @@ const SENT_CARDS_SQL = "SELECT callsign, qslSentDate FROM qsos WHERE qslSent = '
 const getDeviceDate = () => splitTimestamp(new Date().toISOString(), 'JST').date
 
 async function openQueue(cardCount) {
-  const app = await openApp({ qsos: createCardInputs(cardCount) })
+  const app = await openApp({ qsos: createDistinctInputs(cardCount) })
   await app.openTab('Qsl')
   await app.page.getByText('Bureau · by prefix').first().waitFor()
   const waitForBadge = (count) => app.page.getByRole('tab', { name: `QSL, ${count} cards to send` }).waitFor()

@@ -1,7 +1,5 @@
-import { createApiClient } from '../sync/apiClient.js'
 import {
   enterCode,
-  getTextField,
   getVisibleText,
   openSyncScreen,
   pressAndConfirm,
@@ -9,7 +7,8 @@ import {
   requestCode,
   signInAndSync,
   waitForMessage
-} from '../sync/browserSteps.js'
+} from '../browser/syncSteps.js'
+import { createApiClient } from '../sync/apiClient.js'
 import { createEmail, createWireQso, getMailedCode, getWrongCode } from '../sync/syncFixtures.js'
 import { openApp, server } from './openApp.js'
 
@@ -46,7 +45,7 @@ describe('acceptance checks', () => {
 
     await returnToLog(deviceA)
     await openEditForm(deviceA)
-    await getTextField(deviceA, 'common.fields.name').fill('Hanako')
+    await deviceA.getField('common.fields.name').fill('Hanako')
     const pushResponse = deviceA.page.waitForResponse('**/sync/push')
     await deviceA.pressButton('Save')
     await pushResponse
@@ -74,7 +73,7 @@ test('saving an open edit form keeps a field that arrived meanwhile', async () =
   const { app, client } = await openSignedInApp()
   await returnToLog(app)
   await openEditForm(app)
-  await getTextField(app, 'common.fields.name').fill('Hanako')
+  await app.getField('common.fields.name').fill('Hanako')
 
   await client.pushRecords({ qsos: [{ ...app.qsos[0], remarks: 'QRP', updatedAt: new Date().toISOString() }] })
   await returnToForeground(app)

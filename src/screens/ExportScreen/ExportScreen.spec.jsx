@@ -3,13 +3,13 @@ import { act, screen } from '@testing-library/react-native'
 import { seedStore } from '../../../dev/sampleLog/seedStore.js'
 import { createQsoInput } from '../../../test/createQsoInput.js'
 import { renderApp } from '../../../test/renderApp.jsx'
+import { pressControl } from '../../../test/screens/controls.js'
 
 async function openExportScreen(qsos = [{}]) {
   const app = await renderApp({ qsos })
-  const pressControl = async (role, name) => app.user.press(await screen.findByRole(role, { name }))
   await pressControl('tab', 'Settings')
   await pressControl('button', /^Export/)
-  return { ...app, pressControl, files: app.services.files }
+  return { ...app, files: app.services.files }
 }
 
 test('offers to add a contact when the log is empty', async () => {
@@ -18,10 +18,7 @@ test('offers to add a contact when the log is empty', async () => {
 })
 
 test('shares only the contacts in the typed date range', async () => {
-  const { user, files, pressControl } = await openExportScreen([
-    {},
-    { callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' }
-  ])
+  const { user, files } = await openExportScreen([{}, { callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' }])
   await pressControl('radio', /^Date range/)
   await user.paste(screen.getByLabelText('From (UTC)'), '2026-01-01')
   await pressControl('button', 'Export 1 contact')
@@ -35,7 +32,7 @@ test('shares only the contacts in the typed date range', async () => {
 })
 
 test('shows what a HAMLOG export replaced before it is shared', async () => {
-  const { files, pressControl } = await openExportScreen([{ name: 'Taro 📻' }])
+  const { files } = await openExportScreen([{ name: 'Taro 📻' }])
   await pressControl('radio', /^Turbo HAMLOG/)
   await pressControl('button', 'Export 1 contact')
   await screen.findByText('Name: characters replaced')
@@ -46,7 +43,7 @@ test('shows what a HAMLOG export replaced before it is shared', async () => {
 })
 
 test('marks an unconfirmed share only when the user says so', async () => {
-  const { database, files, pressControl } = await openExportScreen()
+  const { database, files } = await openExportScreen()
   files.setIsShareCompleted(false)
   await pressControl('button', 'Export 1 contact')
   await screen.findByText('Did you send the file?')
@@ -57,14 +54,14 @@ test('marks an unconfirmed share only when the user says so', async () => {
 })
 
 test('says when the storage is too full for the file', async () => {
-  const { files, pressControl } = await openExportScreen()
+  const { files } = await openExportScreen()
   files.appendExportFile = () => Promise.reject(new Error('write failed: ENOSPC (No space left on device)'))
   await pressControl('button', 'Export 1 contact')
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen()
 })
 
 test('counts in Settings the contacts since the last export', async () => {
-  const { store, pressControl } = await openExportScreen()
+  const { store } = await openExportScreen()
   await pressControl('button', 'Export 1 contact')
   await pressControl('button', 'Done')
   await act(() => seedStore(store, { qsos: [createQsoInput({ callsign: 'JA2QRB' })] }))

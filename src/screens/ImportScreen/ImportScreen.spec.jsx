@@ -1,25 +1,26 @@
 import { screen } from '@testing-library/react-native'
 import iconv from 'iconv-lite'
 
-import { createDistinctRows, createHamlogText } from '../../../test/hamlogFiles.js'
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
+import { createHamlogText } from '../../../test/logFiles.js'
 import { renderApp } from '../../../test/renderApp.jsx'
+import { pressControl } from '../../../test/screens/controls.js'
 
 /** Opens the Import screen and picks a file with `content`. */
 async function chooseFile(content, seed) {
   const app = await renderApp(seed)
-  const pressControl = async (role, name) => app.user.press(await screen.findByRole(role, { name }))
   app.services.files.setPickedFile('LOGLIST.CSV', content)
   await pressControl('tab', 'Settings')
   await pressControl('button', /^Import/)
   await pressControl('button', 'Choose a file')
   await screen.findByText('LOGLIST.CSV')
   const listQsos = () => app.database.query('SELECT * FROM qsos WHERE deleted = 0')
-  return { ...app, pressControl, listQsos }
+  return { ...app, listQsos }
 }
 
 describe('the preview', () => {
   test('shows the first five rows only', async () => {
-    await chooseFile(createHamlogText(createDistinctRows(6)))
+    await chooseFile(createHamlogText(createDistinctInputs(6)))
     expect(screen.getAllByText(/^JA1AA/)).toHaveLength(5)
   })
 
@@ -31,14 +32,14 @@ describe('the preview', () => {
   })
 
   test('reads the file again in a chosen encoding', async () => {
-    const { pressControl } = await chooseFile(createHamlogText([{ name: 'René' }]))
+    await chooseFile(createHamlogText([{ name: 'René' }]))
     await pressControl('button', 'Encoding: UTF-8')
     await pressControl('radio', 'Windows-1252')
     expect(await screen.findByText('RenÃ©')).toBeOnTheScreen()
   })
 
   test('lets a wrong choice of format be corrected', async () => {
-    const { pressControl } = await chooseFile(createHamlogText([{}]))
+    await chooseFile(createHamlogText([{}]))
     await pressControl('button', /^Format/)
     await pressControl('radio', 'ADIF')
     await screen.findByRole('button', { name: 'Choose another file' })
@@ -48,7 +49,7 @@ describe('the preview', () => {
   })
 
   test('lists each failed line with its reason', async () => {
-    const { pressControl } = await chooseFile(createHamlogText([{}, { date: '' }, { date: '2026/02/30' }]))
+    await chooseFile(createHamlogText([{}, { date: '' }, { date: '2026/02/30' }]))
     await pressControl('button', /^2 rows can’t be imported/)
     expect(screen.getByText('Line 3')).toBeOnTheScreen()
     expect(screen.getByText('“2026/02/30” isn’t a valid date')).toBeOnTheScreen()
@@ -68,20 +69,20 @@ describe('the preview', () => {
 
 describe('a generic CSV', () => {
   test('cannot be imported until an ambiguous date is answered', async () => {
-    const { pressControl } = await chooseFile('Call,Date,Time\nJA1ABC,03/04/2026,01:00\n')
+    await chooseFile('Call,Date,Time\nJA1ABC,03/04/2026,01:00\n')
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled()
     await pressControl('radio', '3 Apr 2026')
     expect(await screen.findByText('2026-04-03 01:00')).toBeOnTheScreen()
   })
 
   test('converts its times when JST is chosen', async () => {
-    const { pressControl } = await chooseFile('Call,Date,Time\nJA1ABC,2026-01-05,10:00\n')
+    await chooseFile('Call,Date,Time\nJA1ABC,2026-01-05,10:00\n')
     await pressControl('radio', 'JST')
     expect(await screen.findByText('2026-01-05 01:00')).toBeOnTheScreen()
   })
 
   test('reads an unrecognized column once it is assigned', async () => {
-    const { pressControl } = await chooseFile('Call,Date,Buddy\nJA1ABC,2026-01-05,Taro\n')
+    await chooseFile('Call,Date,Buddy\nJA1ABC,2026-01-05,Taro\n')
     await pressControl('button', 'Buddy: Not assigned')
     await pressControl('radio', 'Name')
     await screen.findByRole('button', { name: 'Buddy: Name' })
@@ -91,7 +92,7 @@ describe('a generic CSV', () => {
 
 describe('confirming', () => {
   test('queues no card while the switch is off', async () => {
-    const { pressControl, listQsos } = await chooseFile(createHamlogText([{}]))
+    const { listQsos } = await chooseFile(createHamlogText([{}]))
     await pressControl('switch', /^Add unsent cards/)
     await pressControl('button', 'Import 1 contact')
     await screen.findByText('Import complete')
@@ -99,7 +100,7 @@ describe('confirming', () => {
   })
 
   test('retains the preview when the storage is full', async () => {
-    const { services, pressControl } = await chooseFile(createHamlogText([{}]))
+    const { services } = await chooseFile(createHamlogText([{}]))
     services.database.setFault('diskFull')
     await pressControl('button', 'Import 1 contact')
     expect(await screen.findByText(/storage is full. Your log is unchanged/)).toBeOnTheScreen()
@@ -109,7 +110,7 @@ describe('confirming', () => {
 
 describe('the report', () => {
   test('lists the skipped rows', async () => {
-    const { pressControl } = await chooseFile(createHamlogText([{ callsign: 'JA2QRB' }, {}]), { qsos: [{}] })
+    await chooseFile(createHamlogText([{ callsign: 'JA2QRB' }, {}]), { qsos: [{}] })
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Skipped as duplicates: 1')
     expect(screen.getByText('Line 2')).toBeOnTheScreen()
@@ -117,14 +118,14 @@ describe('the report', () => {
   })
 
   test('offers to add a skipped row whose mode differs', async () => {
-    const { pressControl } = await chooseFile(createHamlogText([{}, { mode: 'SSB' }]))
+    await chooseFile(createHamlogText([{}, { mode: 'SSB' }]))
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Add 1 contact')
     expect(await screen.findByLabelText('Added: 2')).toBeOnTheScreen()
   })
 
   test('removes the imported contacts on Undo', async () => {
-    const { pressControl, listQsos } = await chooseFile(createHamlogText([{}]))
+    const { listQsos } = await chooseFile(createHamlogText([{}]))
     await pressControl('button', 'Import 1 contact')
     await pressControl('button', 'Undo')
     await pressControl('button', 'Undo import')

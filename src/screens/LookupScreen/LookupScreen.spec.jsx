@@ -3,6 +3,7 @@ import { buildLookupResult } from '@yamabiko/core/lookup'
 
 import { createJsonResponse, startFakeServer } from '../../../test/lookup/startFakeServer.js'
 import { renderApp } from '../../../test/renderApp.jsx'
+import { pressButton, pressControl } from '../../../test/screens/controls.js'
 
 const LICENSE = {
   licensee: null,
@@ -34,7 +35,6 @@ beforeEach(async () => {
 })
 afterEach(() => backend.close())
 
-const pressButton = async (name) => app.user.press(await screen.findByRole('button', { name }))
 const setIsOnline = (isOnline) => act(() => app.services.network.setIsOnline(isOnline))
 const listRequestPaths = () => backend.requests.map((request) => request.url.pathname)
 
@@ -45,7 +45,7 @@ async function startApp(seed) {
 describe('Lookup tab', () => {
   async function openLookupTab(seed) {
     await startApp(seed)
-    await app.user.press(screen.getByRole('tab', { name: 'Lookup' }))
+    await pressControl('tab', 'Lookup')
   }
 
   async function typeCallsign(text, options) {
@@ -191,7 +191,7 @@ describe('lookup on the QSO form', () => {
     await startQso('JA1ABC')
     await screen.findByText(BUREAU_NOTE)
     await pressButton(/Bureau/)
-    await app.user.press(screen.getByRole('radio', { name: 'Direct' }))
+    await pressControl('radio', 'Direct')
     expect(screen.queryByText(BUREAU_NOTE)).toBeNull()
   })
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
-import { createCardInputs } from '../../../test/qslFixtures.js'
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
 import { renderApp } from '../../../test/renderApp.jsx'
+import { findButton, pressButton, pressControl } from '../../../test/screens/controls.js'
 
-const findButton = (name) => screen.findByRole('button', { name })
 const findTab = (name) => screen.findByRole('tab', { name })
 
 /** Ends a swipe on every row that matches `callsign`, all in one tick. */
@@ -15,13 +15,12 @@ async function swipeCards(callsign, direction) {
 async function openQslTab(qsos) {
   const app = await renderApp({ qsos })
   await app.user.press(await findTab(/^QSL/))
-  const pressButton = async (name) => app.user.press(await findButton(name))
-  return { ...app, pressButton }
+  return app
 }
 
 async function searchCards(qsos, text) {
   const app = await openQslTab(qsos)
-  await app.pressButton('Search and check in cards')
+  await pressButton('Search and check in cards')
   await app.user.type(screen.getByLabelText('Any part of the callsign'), text)
   return app
 }
@@ -58,7 +57,7 @@ describe('swiping', () => {
   })
 
   test('two swipes in quick succession both count', async () => {
-    await openQslTab(createCardInputs(3))
+    await openQslTab(createDistinctInputs(3))
     await swipeCards(/^JA1AA[AB]$/, 'left')
     expect(await findTab('QSL, 1 card to send')).toBeVisible()
   })
@@ -81,15 +80,15 @@ describe('swiping', () => {
 
 describe('selecting', () => {
   test('a long press starts a selection that takes further cards', async () => {
-    const { user, pressButton } = await openQslTab(createCardInputs(3))
+    const { user } = await openQslTab(createDistinctInputs(3))
     await user.longPress(await findButton(/JA1AAA/))
-    await user.press(screen.getByRole('checkbox', { name: /JA1AAC/ }))
+    await pressControl('checkbox', /JA1AAC/)
     await pressButton('Don’t send')
     expect(await screen.findByText('2 cards removed from To send')).toBeVisible()
   })
 
   test('the Bureau header selects only bureau cards', async () => {
-    const { user, pressButton } = await openQslTab([...createCardInputs(2), { qslRoute: 'direct' }])
+    const { user } = await openQslTab([...createDistinctInputs(2), { qslRoute: 'direct' }])
     await pressButton('Select cards')
     await user.press((await screen.findAllByRole('checkbox', { name: /^Bureau/ }))[0])
     expect(await screen.findByText('2 selected')).toBeVisible()
@@ -105,13 +104,13 @@ describe('selecting', () => {
 
 describe('checking in', () => {
   test('one tap marks the card received', async () => {
-    const { pressButton } = await searchCards([{}, { callsign: 'JA3QRG', qslRoute: 'none' }], 'qrg')
+    await searchCards([{}, { callsign: 'JA3QRG', qslRoute: 'none' }], 'qrg')
     await pressButton(/JA3QRG/)
     expect(await screen.findByText('Card from JA3QRG marked received')).toBeVisible()
   })
 
   test('the search is cleared for the next card', async () => {
-    const { pressButton } = await searchCards([{}], 'abc')
+    await searchCards([{}], 'abc')
     await pressButton(/JA1ABC/)
     await waitFor(() => expect(screen.getByLabelText('Any part of the callsign')).toHaveDisplayValue(''))
   })

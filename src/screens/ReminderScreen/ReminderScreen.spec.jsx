@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { createNotificationsStandIn } from '../../../dev/standIns/notifications.js'
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/createQsoInput.js'
-import { createCardInputs } from '../../../test/qslFixtures.js'
 import { renderApp } from '../../../test/renderApp.jsx'
 import { qslApi } from '../../store/qsl/qslApi.js'
 import { qsoApi } from '../../store/qsos/qsoApi.js'
@@ -15,7 +15,7 @@ beforeEach(() => {
   notifications = createNotificationsStandIn()
 })
 
-const renderQueue = () => renderApp({ services: { notifications }, qsos: createCardInputs(2) })
+const renderQueue = () => renderApp({ services: { notifications }, qsos: createDistinctInputs(2) })
 const expectReminderTitle = (title) => waitFor(() => expect(notifications.getState().reminder?.title).toBe(title))
 
 async function openReminderScreen() {

@@ -1,8 +1,9 @@
 import { EXPORT_FORMATS, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, readLog } from '@yamabiko/core/formats'
 
 import { grantPremium } from '../../../dev/standIns/entitlements.js'
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/createQsoInput.js'
-import { createDistinctRows, createHamlogText } from '../../../test/hamlogFiles.js'
+import { createHamlogText } from '../../../test/logFiles.js'
 import { openTransferStore } from '../../../test/openTransferStore.js'
 import { listPresets } from '../presets/presetRepository.js'
 import { qsoApi } from '../qsos/qsoApi.js'
@@ -97,7 +98,7 @@ describe('the CSV backup', () => {
   })
 
   test('is split at the row limit of an import', async () => {
-    const { exportLog } = await openTransferStore({ qsos: createDistinctRows(MAX_IMPORT_ROWS + 1) })
+    const { exportLog } = await openTransferStore({ qsos: createDistinctInputs(MAX_IMPORT_ROWS + 1) })
     const { files } = await exportLog({ format: 'csv' })
     const logs = await Promise.all(files.map((file) => readLog(file.bytes)))
     expect(logs.map((log) => log.rows.length)).toEqual([MAX_IMPORT_ROWS, 1])
@@ -106,7 +107,7 @@ describe('the CSV backup', () => {
   test('is split at the size limit of an import', async () => {
     const sourceFields = { adif: { NOTES: 'x'.repeat(53_000) } }
     const { exportLog } = await openTransferStore({
-      qsos: createDistinctRows(1000).map((row) => ({ ...row, sourceFields }))
+      qsos: createDistinctInputs(1000).map((row) => ({ ...row, sourceFields }))
     })
     const { files } = await exportLog({ format: 'csv' })
     expect(files.map((file) => file.bytes.length <= MAX_IMPORT_BYTES)).toEqual([true, true])

@@ -1,5 +1,6 @@
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/createQsoInput.js'
-import { createDistinctRows, createHamlogText } from '../../../test/hamlogFiles.js'
+import { createHamlogText } from '../../../test/logFiles.js'
 import { openTransferStore } from '../../../test/openTransferStore.js'
 import { listPresets } from '../presets/presetRepository.js'
 import { qsoApi } from '../qsos/qsoApi.js'
@@ -32,7 +33,7 @@ describe('importLog', () => {
 
   test('skips every row when a file is imported twice', async () => {
     const { importFile } = await openTransferStore()
-    const text = createHamlogText(createDistinctRows(2))
+    const text = createHamlogText(createDistinctInputs(2))
     await importFile(text)
     expect(getCounts(await importFile(text))).toEqual({ added: 0, skipped: 2, failed: 0 })
   })
@@ -76,7 +77,7 @@ describe('importLog', () => {
 
   test('adds nothing if it is cancelled after a page was written', async () => {
     const { store, services, previewFile, listQsos } = await openTransferStore()
-    const preview = await previewFile(createHamlogText(createDistinctRows(TASK_PAGE_SIZE + 1)))
+    const preview = await previewFile(createHamlogText(createDistinctInputs(TASK_PAGE_SIZE + 1)))
     const controller = new AbortController()
     addPageListener(services, () => controller.abort())
     const result = store.dispatch(importLog({ preview }, { signal: controller.signal }))
@@ -87,7 +88,7 @@ describe('importLog', () => {
   test('adds nothing if the disk fills after a page was written', async () => {
     const { services, importFile, listQsos } = await openTransferStore()
     addPageListener(services, () => services.database.setFault('diskFull'))
-    await expect(importFile(createHamlogText(createDistinctRows(TASK_PAGE_SIZE + 1)))).rejects.toThrow('disk is full')
+    await expect(importFile(createHamlogText(createDistinctInputs(TASK_PAGE_SIZE + 1)))).rejects.toThrow('disk is full')
     expect(await listQsos()).toEqual([])
   })
 })

@@ -1,19 +1,17 @@
-import { DUPLICATE_WINDOW_MS, getBaseCallsign } from '@yamabiko/core'
+import { getBaseCallsign } from '@yamabiko/core'
 import { createImportPlanner } from '@yamabiko/core/formats'
 
+import { buildDuplicateWindowSql } from '../qsos/qsoRepository.js'
 import { processInPages } from '../tasks.js'
 
 const MATCH_COLUMNS = 'qsos.id, callsign, band, datetimeUtc, mode, updatedAt, deleted'
-const DUPLICATE_WINDOW_SECONDS = DUPLICATE_WINDOW_MS / 1000
 
 // One index seek for each row, so that the cost depends on the file's size and not on the log's.
 const CANDIDATES_SQL = `
   SELECT ${MATCH_COLUMNS}
   FROM (SELECT DISTINCT value ->> 0 AS rowCallsign, value ->> 1 AS rowTime FROM json_each(?))
   CROSS JOIN qsos INDEXED BY qsosByStation
-  WHERE deleted = 0 AND baseCallsign = rowCallsign AND datetimeUtc
-    BETWEEN strftime('%Y-%m-%dT%H:%M:%fZ', rowTime, '-${DUPLICATE_WINDOW_SECONDS} seconds')
-    AND strftime('%Y-%m-%dT%H:%M:%fZ', rowTime, '+${DUPLICATE_WINDOW_SECONDS} seconds')
+  WHERE deleted = 0 AND baseCallsign = rowCallsign AND datetimeUtc ${buildDuplicateWindowSql('rowTime')}
   UNION
   SELECT ${MATCH_COLUMNS} FROM qsos WHERE id IN (SELECT value FROM json_each(?))`
 

@@ -1,13 +1,14 @@
 import { MAX_IMPORT_BYTES } from '@yamabiko/core/formats'
 
-import { createDistinctRows, createHamlogText } from '../../../test/hamlogFiles.js'
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
+import { createHamlogText } from '../../../test/logFiles.js'
 import { openTransferStore } from '../../../test/openTransferStore.js'
 import { readImportFile } from './previewActions.js'
 
 describe('readImportFile', () => {
   test('joins the chunks of a long file', async () => {
     const { store } = await openTransferStore()
-    const bytes = Buffer.from(createHamlogText(createDistinctRows(3000)))
+    const bytes = Buffer.from(createHamlogText(createDistinctInputs(3000)))
     expect(bytes.equals(await store.dispatch(readImportFile({ size: bytes.length, bytes })))).toBe(true)
   })
 

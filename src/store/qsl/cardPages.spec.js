@@ -1,5 +1,6 @@
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
+import { insertCards } from '../../../test/insertCards.js'
 import { openTestStore } from '../../../test/openTestStore.js'
-import { createCardInputs, insertCards } from '../../../test/qslFixtures.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { CARD_PAGE_SIZE, countQueuedCards, listCardIds, listCards, searchCards } from './cardPages.js'
 
@@ -45,12 +46,12 @@ describe('To send', () => {
   })
 
   test('counts a whole group on its first page', async () => {
-    await insertCards(database, createCardInputs(CARD_PAGE_SIZE + 5))
+    await insertCards(database, createDistinctInputs(CARD_PAGE_SIZE + 5))
     expect((await listCards(database, 'queued', null)).cardCountByGroup).toEqual({ bureau: CARD_PAGE_SIZE + 5 })
   })
 
   test('sorts a card under the forwarding callsign of its lookup, across pages', async () => {
-    const inputs = createCardInputs(2 * CARD_PAGE_SIZE)
+    const inputs = createDistinctInputs(2 * CARD_PAGE_SIZE)
     await insertCards(database, inputs)
     await insertLookup({ callsign: 'JA1AAA', forwardingCallsign: 'JR7QRL' })
 
@@ -95,7 +96,7 @@ describe('Sent and Received', () => {
   })
 
   test('page through cards that share a date', async () => {
-    const inputs = createCardInputs(CARD_PAGE_SIZE + 5, { qslRcvd: true })
+    const inputs = createDistinctInputs(CARD_PAGE_SIZE + 5, { qslRcvd: true })
     await insertCards(database, inputs)
     expect(await listCallsigns('received')).toEqual(inputs.map((input) => input.callsign).reverse())
   })
@@ -148,8 +149,8 @@ describe('searchCards', () => {
   })
 
   test('pages through the matches by callsign, then newest first', async () => {
-    const laterIds = await insertCards(database, createCardInputs(2, { callsign: 'JA1ZZZ' }))
-    const ids = await insertCards(database, createCardInputs(CARD_PAGE_SIZE + 5, { callsign: 'JA1ABC' }))
+    const laterIds = await insertCards(database, createDistinctInputs(2, { callsign: 'JA1ZZZ' }))
+    const ids = await insertCards(database, createDistinctInputs(CARD_PAGE_SIZE + 5, { callsign: 'JA1ABC' }))
     const rows = await readAllRows(searchCards, 'JA1')
     expect(rows.map((row) => row.id)).toEqual([...ids.reverse(), ...laterIds.reverse()])
   })

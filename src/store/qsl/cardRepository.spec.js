@@ -1,5 +1,6 @@
+import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
+import { insertCards } from '../../../test/insertCards.js'
 import { openTestStore } from '../../../test/openTestStore.js'
-import { createCardInputs, insertCards } from '../../../test/qslFixtures.js'
 import { simulateDate } from '../../../test/timing/simulateDate.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { getQso } from '../qsos/qsoRepository.js'
@@ -67,7 +68,7 @@ test('Undo is a newer edit than the action', async () => {
 })
 
 test('Undo of a batch restores the packing order', async () => {
-  const ids = await insertCards(database, [{ callsign: 'T88AB', remarks: '@JA1AAB' }, ...createCardInputs(300)])
+  const ids = await insertCards(database, [{ callsign: 'T88AB', remarks: '@JA1AAB' }, ...createDistinctInputs(300)])
   const expectedPage = await listCards(database, 'queued', null)
   await revertEdits(await applyAction('markSent', ids))
   expect(await listCards(database, 'queued', null)).toEqual(expectedPage)
@@ -82,7 +83,7 @@ test('Undo does not restore a contact that was deleted meanwhile', async () => {
 })
 
 test('a batch that fails on one card changes none', async () => {
-  const ids = await insertCards(database, createCardInputs(3))
+  const ids = await insertCards(database, createDistinctInputs(3))
   await database.query(`
     CREATE TRIGGER failUpdate BEFORE UPDATE ON qsos WHEN NEW.callsign = 'JA1AAB'
     BEGIN SELECT RAISE(FAIL, 'Simulated failure'); END`)

@@ -59,6 +59,12 @@ export async function updateQso(transaction, { id, changes }) {
   return qso
 }
 
+/** Returns the SQL `BETWEEN … AND …` for the times at which a contact duplicates one at `timeColumn`. */
+export function buildDuplicateWindowSql(timeColumn) {
+  const shiftTime = (offsetMs) => `strftime('%Y-%m-%dT%H:%M:%fZ', ${timeColumn}, '${offsetMs / 1000} seconds')`
+  return `BETWEEN ${shiftTime(-DUPLICATE_WINDOW_MS)} AND ${shiftTime(DUPLICATE_WINDOW_MS)}`
+}
+
 /** Returns another stored contact that duplicates `qso` (`callsign`, `band`, `datetimeUtc`, optional `id`), or null. */
 export async function findDuplicateQso(executor, qso) {
   const candidates = await qsoTable.selectRecords(

@@ -1,13 +1,9 @@
-import { DUPLICATE_WINDOW_MS, isDuplicate, reviseRecord } from '@yamabiko/core'
+import { isDuplicate, reviseRecord } from '@yamabiko/core'
 import { mergeDuplicateQsos } from '@yamabiko/core/sync'
 
-import { qsoTable } from '../qsos/qsoRepository.js'
+import { buildDuplicateWindowSql, qsoTable } from '../qsos/qsoRepository.js'
 
 const MERGE_CHUNK_SIZE = 100
-
-function shiftPulledTime(offsetMs) {
-  return `strftime('%Y-%m-%dT%H:%M:%fZ', pulled.datetimeUtc, '${offsetMs / 1000} seconds')`
-}
 
 // A contact joins one pair at most, with the nearest time first. Contacts in different modes are separate contacts:
 // an import offers to add them, and a merge would lose one of the modes.
@@ -16,7 +12,7 @@ const SAVE_PAIRS_SQL = `
   SELECT local.id, pulled.id FROM qsos AS pulled CROSS JOIN qsos AS local INDEXED BY qsosByStation
   WHERE pulled.id IN (SELECT value FROM json_each(?))
     AND local.deleted = 0 AND local.baseCallsign = pulled.baseCallsign AND local.id != pulled.id
-    AND local.datetimeUtc BETWEEN ${shiftPulledTime(-DUPLICATE_WINDOW_MS)} AND ${shiftPulledTime(DUPLICATE_WINDOW_MS)}
+    AND local.datetimeUtc ${buildDuplicateWindowSql('pulled.datetimeUtc')}
     AND local.callsign = pulled.callsign AND local.band IS pulled.band
     AND local.mode = pulled.mode AND ifnull(local.submode = pulled.submode, true)
     AND (local.isPending = 1 OR local.id IN pushedQsos)

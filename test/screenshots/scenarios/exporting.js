@@ -1,4 +1,5 @@
-import { openSettingsScreen, suspendStatement } from '../../browser/fileTransfers.js'
+import { openSettingsScreen } from '../../browser/settingsSteps.js'
+import { suspendStatement } from '../../browser/suspendStatement.js'
 
 async function openExportScreen(openApp, options) {
   const app = await openApp(options)

@@ -1,7 +1,9 @@
 import iconv from 'iconv-lite'
 
-import { chooseImportFile, openSettingsScreen, suspendStatement } from '../../browser/fileTransfers.js'
-import { createDistinctRows, createHamlogText } from '../../hamlogFiles.js'
+import { chooseImportFile, openSettingsScreen } from '../../browser/settingsSteps.js'
+import { suspendStatement } from '../../browser/suspendStatement.js'
+import { createDistinctInputs } from '../../createDistinctInputs.js'
+import { createHamlogText } from '../../logFiles.js'
 
 const HAMLOG_ROWS = [
   { callsign: 'JA1ABC', name: '山田 太郎', qth: '東京都八王子市' },
@@ -19,7 +21,7 @@ const HAMLOG_ROWS = [
   { callsign: 'JA5QRD', date: '' },
   { callsign: 'JA6QRE', date: '2026/02/30' },
   { callsign: '不明' },
-  ...createDistinctRows(1200)
+  ...createDistinctInputs(1200)
 ]
 
 async function openImportScreen(openApp, options) {
@@ -84,7 +86,7 @@ export async function showRefusals({ openApp, captureState }) {
   await app.waitForText('importing.refusals.notALog.title')
   await captureState('not-a-log')
 
-  await chooseImportFile(app, createHamlogText(createDistinctRows(20_001)), { buttonKey: 'importing.chooseAnother' })
+  await chooseImportFile(app, createHamlogText(createDistinctInputs(20_001)), { buttonKey: 'importing.chooseAnother' })
   await app.waitForText('importing.refusals.tooManyRows.message')
   await captureState('too-many-rows')
 }

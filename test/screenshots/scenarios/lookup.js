@@ -1,4 +1,4 @@
-import { startQso, submitLookup } from '../../lookup/lookupActions.js'
+import { startQso, submitLookup } from '../../browser/lookupSteps.js'
 
 const CALLSIGNS_BY_STATE = {
   'non-member': 'JA0QRH',

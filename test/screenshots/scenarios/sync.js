@@ -1,4 +1,3 @@
-import { createApiClient } from '../../sync/apiClient.js'
 import {
   enterCode,
   getVisibleText,
@@ -9,7 +8,8 @@ import {
   signInAndSync,
   submitEmail,
   waitForMessage
-} from '../../sync/browserSteps.js'
+} from '../../browser/syncSteps.js'
+import { createApiClient } from '../../sync/apiClient.js'
 import { createWireQso, createWireQsos, getMailedCode, getWrongCode } from '../../sync/syncFixtures.js'
 
 /** Lets `passedCount` requests to `urlPattern` through and leaves the later ones unanswered. */

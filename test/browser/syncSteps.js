@@ -1,4 +1,5 @@
-import { getMailedCode } from './syncFixtures.js'
+import { getMailedCode } from '../sync/syncFixtures.js'
+import { openSettingsScreen } from './settingsSteps.js'
 
 export function getVisibleText(app, text) {
   return app.page.getByText(text).filter({ visible: true }).last()
@@ -8,17 +9,12 @@ export function waitForMessage(app, key, values) {
   return getVisibleText(app, app.t(key, values)).waitFor()
 }
 
-export function getTextField(app, labelKey) {
-  return app.page.getByRole('textbox', { name: app.t(labelKey), exact: true })
-}
-
-export async function openSyncScreen(app) {
-  await app.openTab('Settings')
-  await app.pressButton(app.t('sync.title'))
+export function openSyncScreen(app) {
+  return openSettingsScreen(app, 'sync.title')
 }
 
 export async function submitEmail(app, email) {
-  await getTextField(app, 'sync.signIn.email').fill(email)
+  await app.getField('sync.signIn.email').fill(email)
   await app.pressButton(app.t('sync.signIn.sendCode'))
 }
 
@@ -26,11 +22,11 @@ export async function submitEmail(app, email) {
 export async function requestCode(app, email) {
   await app.pressButton(app.t('sync.intro.signIn'))
   await submitEmail(app, email)
-  await getTextField(app, 'sync.code.label').waitFor()
+  await app.getField('sync.code.label').waitFor()
 }
 
 export function enterCode(app, code) {
-  return getTextField(app, 'sync.code.label').fill(code)
+  return app.getField('sync.code.label').fill(code)
 }
 
 /** Goes from a tab through the sign-in screens with the mailed code. It does not wait for the first sync. */

@@ -1,4 +1,6 @@
-import { createDistinctRows, createHamlogText } from '../hamlogFiles.js'
+import { createDistinctInputs } from '../createDistinctInputs.js'
+import { createHamlogText } from '../logFiles.js'
+import { suspendStatement } from './suspendStatement.js'
 
 export async function openSettingsScreen({ t, openTab, pressButton }, titleKey) {
   await openTab('Settings')
@@ -15,33 +17,12 @@ export async function chooseImportFile(
   await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) })
 }
 
-/** Lets `passCount` statements that contain `sqlText` run, then suspends the next until `resumeStatement()`. */
-export async function suspendStatement({ page }, sqlText, passCount) {
-  await page.evaluate(
-    ([text, count]) => {
-      const { database } = globalThis.preview.services
-      const { execute } = database
-      let matchCount = 0
-      database.execute = async (sql, parameters) => {
-        if (sql.includes(text) && matchCount++ === count)
-          await new Promise((resolve) => (globalThis.resumeStatement = resolve))
-        return execute(sql, parameters)
-      }
-    },
-    [sqlText, passCount]
-  )
-  return {
-    waitUntilSuspended: () => page.waitForFunction(() => 'resumeStatement' in globalThis),
-    resumeStatement: () => page.evaluate(() => globalThis.resumeStatement())
-  }
-}
-
 /** Starts an import of 1,000 contacts and suspends it after several pages, until `resumeStatement()`. */
 export async function startSuspendedImport(app) {
   // A small cache makes SQLite write the uncommitted pages to its files.
   await app.queryDatabase('PRAGMA cache_size = 10')
   await openSettingsScreen(app, 'importing.title')
-  await chooseImportFile(app, createHamlogText(createDistinctRows(1000)))
+  await chooseImportFile(app, createHamlogText(createDistinctInputs(1000)))
   const { waitUntilSuspended, resumeStatement } = await suspendStatement(app, 'INSERT INTO qsos', 2)
   await app.pressButton('Import 1,000 contacts')
   await waitUntilSuspended()

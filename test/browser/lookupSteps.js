@@ -6,12 +6,8 @@ export async function submitLookup(app, callsign) {
   await searchBox.press('Enter')
 }
 
-export function getFormField(app, labelKey) {
-  return app.page.getByRole('textbox', { name: app.t(labelKey), exact: true })
-}
-
 /** Opens the QSO form from the empty log and types `callsign`. */
 export async function startQso(app, callsign) {
   await app.pressButton(app.t('log.empty.add'))
-  await getFormField(app, 'common.fields.callsign').fill(callsign)
+  await app.getField('common.fields.callsign').fill(callsign)
 }
