@@ -1,6 +1,6 @@
 import { isDateText } from '../values/dates.js'
 import { removeEpochDate } from './createRestorers.js'
-import { findHeaderField, isAmbiguousHeader } from './headerNames.js'
+import { findHeaderField, findHeaderTimeZone, isAmbiguousHeader } from './headerNames.js'
 
 const SAMPLED_ROW_COUNT = 50
 const MAX_COLUMN_COUNT = 500
@@ -25,6 +25,18 @@ function unassignAmbiguousColumns(columns) {
   }
 }
 
+/** A table can have columns in both zones, and a UTC date with a JST time can be wrong by a day. */
+function unassignOtherTimeZone(columns) {
+  const getZone = (column) => findHeaderTimeZone(column.header)
+  const dateColumns = columns.filter((column) => column.field === 'date')
+  const timeColumns = columns.filter((column) => column.field === 'time')
+  const commonZone = dateColumns.map(getZone).find((zone) => zone && timeColumns.map(getZone).includes(zone))
+  if (!commonZone) return
+  for (const column of [...dateColumns, ...timeColumns]) {
+    if (getZone(column) !== commonZone) column.field = null
+  }
+}
+
 /** Corrects the headers whose meaning depends on the other columns or on the values. */
 function resolveDateAndTime(columns) {
   const dateColumns = columns.filter((column) => column.field === 'date')
@@ -44,6 +56,7 @@ function resolveDateAndTime(columns) {
 export function assignColumns(headers, records, columnFields = {}) {
   const columns = describeColumns(headers, records)
   unassignAmbiguousColumns(columns)
+  unassignOtherTimeZone(columns)
   resolveDateAndTime(columns)
 
   const chosenFields = Object.values(columnFields)

@@ -3,6 +3,7 @@ import { createCellCollector } from '../csv/createCellCollector.js'
 import { restoreInteger } from '../values/numbers.js'
 import { assignColumns } from './assignColumns.js'
 import { createBandRestorer, createDateRestorer, createTimeRestorer } from './createRestorers.js'
+import { findHeaderTimeZone } from './headerNames.js'
 import { inferDateOrder } from './inferDateOrder.js'
 import { readGenericRow } from './readGenericRow.js'
 
@@ -12,11 +13,8 @@ const JAPANESE_TEXT_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff]/
 
 /** Returns the zone that the time or date header names. Otherwise a Japanese header suggests JST. */
 function suggestTimeZone(timeHeader, dateHeader) {
-  for (const header of [timeHeader, dateHeader].map(normalizeText)) {
-    if (/UTC|GMT|世界時|\(Z\)/i.test(header)) return 'UTC'
-    if (/JST|日本時間|local/i.test(header)) return 'JST'
-  }
-  return JAPANESE_TEXT_PATTERN.test(timeHeader + dateHeader) ? 'JST' : 'UTC'
+  const namedZone = findHeaderTimeZone(timeHeader) ?? findHeaderTimeZone(dateHeader)
+  return namedZone ?? (JAPANESE_TEXT_PATTERN.test(timeHeader + dateHeader) ? 'JST' : 'UTC')
 }
 
 /** Without a unit in `header`, the smaller units come first: 10120 is far more often kHz than MHz. */

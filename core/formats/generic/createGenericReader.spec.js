@@ -10,6 +10,7 @@ test.each([
   ['semicolons and a decimal comma', 'sep=;\nCall;Date;Time;Freq\nJA1QRA;2026-01-05;09:03;7,025'],
   ['tabs', 'Call\tDate\tTime\tFreq\tNotes\nJA1QRA\t2026-01-05\t09:03\t7.025\ta, b'],
   ['tabs and a callsign after a comma', 'Date\tCall\tFreq\tNotes\n2026-01-05 09:03\tJA1QRA\t7.025\tnet, JA1QRB'],
+  ['the end time first', 'Call,Date,Time (End),Time (Start),Freq\nJA1QRA,2026-01-05,09:10,09:03,7.025'],
   ['a title and empty rows', 'My log, 2026\n,,\nCall,Date,Time,Freq\n\nJA1QRA,2026-01-05,09:03,7.025\n,,,\n'],
   ['CR line endings', 'Call,Date,Time,Freq\rJA1QRA,2026-01-05,09:03,7.025\r'],
   ['spaces after separators', 'Call, Notes, Date, Time, Freq\nJA1QRA, "a, b", 2026-01-05, 09:03, 7.025']
@@ -124,6 +125,11 @@ describe('time zone', () => {
   ])('the choice for %s with %s is preset to %s', async (headers, time, expected) => {
     const { table } = await readLogContent(`Call,${headers}\nJA1QRA,2026-01-05,${time}`)
     expect(table.timeZone).toBe(expected)
+  })
+
+  test('of two time columns, the one in the zone of the date is read', async () => {
+    const qsos = await readQsos('Call,Date (UTC),JST,UTC\nJA1QRA,2026-01-04,08:03,23:03')
+    expect(qsos).toMatchObject([{ datetimeUtc: '2026-01-04T23:03:00.000Z' }])
   })
 
   test('the choice applies only to rows without an offset', async () => {

@@ -1,3 +1,4 @@
+import { normalizeText } from '../../text.js'
 import { getHeaderName } from '../csv/getHeaderName.js'
 
 const MAX_HEADER_LENGTH = 60
@@ -27,9 +28,9 @@ const HEADER_NAMES_BY_FIELD = {
     送信rst rst送信 rst送 送rst 送ったrst 相手rst 相手局rst 送信レポート 送信rs 相手rs 相手局rs rs送`,
   rstRcvd: `rstreceived receivedrst rcvdrst rstrecv rstr rstrx rxrst rrst rstin rcvd rcv received reportreceived
     reportrcvd receivedreport my myrst myrs rstmy 受信rst rst受信 rst受 受rst もらったrst 自局rst 受信レポート 受信rs 自局rs rs受`,
-  name: 'hisname theirname othername opname operatorname receivedqra qra 名前 氏名 お名前 相手名 相手局名 ハンドル ハンドルネーム',
+  name: 'nameintl hisname theirname othername opname operatorname receivedqra qra 名前 氏名 お名前 相手名 相手局名 ハンドル ハンドルネーム',
   theirQth:
-    'qth hisqth otherqth receivedqth location 相手局qth 相手qth 相手局運用地 相手運用地 住所 所在地 相手局所在地',
+    'qth qthintl hisqth otherqth receivedqth location 相手局qth 相手qth 相手局運用地 相手運用地 住所 所在地 相手局所在地',
   theirAreaCode: `areacode jccjcg jcc jcg jccg jccjcgcode code cnty
     市郡区番号 市郡番号 市郡コード 市郡区コード jccjcgコード jccjcg番号 相手局jccjcg コード`,
   theirGrid:
@@ -48,18 +49,17 @@ const HEADER_NAMES_BY_FIELD = {
   antennaName: 'antenna ant myantenna アンテナ 空中線 使用アンテナ',
   powerW: 'power pwr txpwr txpower watts 出力 送信出力 電力 空中線電力',
   qslRoute: 'qsl qslcard card qslsentvia qslカード カード qsl経路 qsl方法 qsl交換',
-  qslSent: 'qsls cardsent qsl発送 qsl送付 qsl発行 qsl送信 qsl発 qsl送 発送 発送済み カード発送',
+  qslSent: 'qsls cardsent qsl発送 qsl送付 qsl発行 qsl送信 qsl発 qsl送 発送 発送済み 発行 カード発送 カード発行',
   qslSentDate: 'qslsdate qsl発送日 発送日',
   qslRcvd: 'qslr qslreceived cardreceived qsl受領 qsl受取 qsl受信 qsl着 qsl受 受領 受領済み カード受領',
   qslRcvdDate: 'qslrdate qslreceiveddate qsl受領日 受領日',
-  remarks: `remark remarks1 remarks2 rmks1 rmks2 comment comments note notes memo otherinformation
+  remarks: `remark remarks1 remarks2 rmks1 rmks2 comment comments commentintl note notes notesintl memo otherinformation
     備考 備考1 備考2 メモ コメント 記事 摘要`
 }
 
 // These also have other meanings: "Station" can be mine, and "Sent" can be about the card.
-const AMBIGUOUS_HEADER_NAMES = 'station worked start timeoff 時間 sent rcvd received location 住所 code コード'.split(
-  ' '
-)
+const AMBIGUOUS_HEADER_NAMES =
+  'station worked start timeoff timeend 時刻終了 時間 sent rcvd received location 住所 code コード'.split(' ')
 
 /** The fields that a column of a generic CSV can be assigned to. A `date` column may hold the time too. */
 export const CSV_COLUMN_FIELDS = Object.keys(HEADER_NAMES_BY_FIELD)
@@ -93,4 +93,11 @@ export function findHeaderField(header) {
   const noteName = getHeaderName(note)
   if (!OWNER_NAMES.includes(noteName)) return FIELDS_BY_HEADER_NAME.get(name) ?? null
   return findOwnedField(name, MY_OWNER_NAMES.includes(noteName)) ?? null
+}
+
+/** Returns `UTC` or `JST` if `header` names a time zone, and otherwise null. */
+export function findHeaderTimeZone(header) {
+  const text = normalizeText(header)
+  if (/UTC|GMT|世界時|\(Z\)/i.test(text)) return 'UTC'
+  return /JST|日本時間|local/i.test(text) ? 'JST' : null
 }

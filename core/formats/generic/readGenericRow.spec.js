@@ -41,6 +41,7 @@ test.each([
   ['Mode', 'F2', { mode: 'CW', sourceFields: { csv: { mode: 'F2' } } }],
   ['QSL', 'N *', { qslRoute: 'none', qslRcvd: true }],
   ['QSL受領', '2026/3', { qslRcvd: true, qslRcvdDate: null, sourceFields: { csv: { qslRcvd: '2026/3' } } }],
+  ['発行', 'H15.3', { qslSent: 'sent', qslSentDate: null }],
   ['QSL受領', '2月1日', { qslRcvd: true, qslRcvdDate: null }],
   ['QSLRDATE', '01/02/2026', { qslRcvd: true, qslRcvdDate: null }],
   ['QSLRDATE', '0000-00-00', { qslRcvd: false }],

@@ -13,8 +13,8 @@ const STATE_PATTERNS = Object.entries({
   sent: /^(y|yes|v|true|1|sent|rcvd|received|ok|[*○〇◯◎●✓✔☑レ]|はい|あり|有り?|済み?|(発送|送付|発行|受領|到着)(済み?)?)$/
 })
 
-// A date that lacks its day or year, or whose order is unknown: `2005/3`, `2月1日`, `Mar-05`, `01/02/26`.
-const ROUGH_DATE_PATTERN = /^(?=.*[1-9])(\d{1,4}[-/.年月](\d{1,2}|[a-z]{3}$)|[a-z]{3}-\d\d$)/
+// A date that lacks its day or year, or whose order is unknown: `2005/3`, `H17.3`, `2月1日`, `Mar-05`, `01/02/26`.
+const ROUGH_DATE_PATTERN = /^(?=.*[1-9])(([shr]|昭和|平成|令和)?\d{1,4}[-/.年月](\d{1,2}|[a-z]{3}$)|[a-z]{3}-\d\d$)/
 
 function matchValue(text, patterns) {
   const normalizedText = normalizeSearchText(text)
