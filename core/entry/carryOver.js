@@ -16,7 +16,8 @@ const MY_STATION_FIELDS = ['myCallsign', 'myAltitudeM', ...Object.values(LOCATIO
 export function buildCarryOver(form, previousCarryOver, nowMs) {
   const isWeatherCarried = form.sources.weather === 'carryOver'
   // Saving yesterday's draft must not renew its location and weather.
-  const savedAtMs = form.sources.date === 'clock' ? Date.parse(getFormTimestamp(form, nowMs)) : nowMs
+  const isTimePinned = form.sources.date === 'clock' && form.sources.time === 'clock'
+  const savedAtMs = isTimePinned ? Date.parse(getFormTimestamp(form, nowMs)) : nowMs
   return {
     values: form.values,
     sources: { ...form.sources, weather: 'carryOver' },
