@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { joinSummary } from '../../i18n/createFormatters.js'
 import { GroupHeader } from '../../ui/index.js'
+import { useClock } from '../hooks/useClock.js'
 import { useFormatters } from '../hooks/useFormatters.js'
 import { groupRowsByDay } from './groupRowsByDay.js'
 import { PagedList } from './PagedList.jsx'
@@ -16,13 +17,15 @@ import { QsoRow } from './QsoRow.jsx'
 export function QsoList({ query, ...listProps }) {
   const navigation = useNavigation()
   const { getDate } = useFormatters()
+  const today = getDate(new Date(useClock()).toISOString())
   const pages = query.data?.pages
   const { items, dayIndexes } = useMemo(() => groupRowsByDay(pages ?? [], getDate), [pages, getDate])
 
   const openQso = useCallback((qsoId) => navigation.navigate('QsoDetail', { qsoId }), [navigation])
   const renderItem = useCallback(
-    ({ item }) => (item.type === 'day' ? <DayHeader day={item} /> : <QsoRow qso={item.qso} onPress={openQso} />),
-    [openQso]
+    ({ item }) =>
+      item.type === 'day' ? <DayHeader day={item} today={today} /> : <QsoRow qso={item.qso} onPress={openQso} />,
+    [openQso, today]
   )
 
   return (
@@ -30,12 +33,9 @@ export function QsoList({ query, ...listProps }) {
   )
 }
 
-function DayHeader({ day }) {
+function DayHeader({ day, today }) {
   const { t } = useTranslation()
-  const { formatWeekdayDate, getToday, timeZone } = useFormatters()
-  const title = joinSummary([
-    day.date === getToday() && t('common.today'),
-    `${formatWeekdayDate(day.date)} ${timeZone}`
-  ])
+  const { formatWeekdayDate, timeZone } = useFormatters()
+  const title = joinSummary([day.date === today && t('common.today'), `${formatWeekdayDate(day.date)} ${timeZone}`])
   return <GroupHeader title={title} detail={t('common.contactCount', { count: day.qsoCount })} />
 }

@@ -5,7 +5,7 @@ import { shallowEqual, useStore } from 'react-redux'
 import { createNextForm, updateDraft } from '../../../store/entry/entrySlice.js'
 import { refreshForm } from '../../../store/entry/formStore.js'
 import { useFormStore } from './formHooks.js'
-import { useClock } from './useClock.js'
+import { useClock } from '../../hooks/useClock.js'
 
 /** Copies each change of a new contact to the persisted draft, and expires the carried values of an untouched form. */
 export function useDraft(presets) {

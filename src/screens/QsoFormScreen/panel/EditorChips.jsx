@@ -7,7 +7,7 @@ import { Chip, MISSING_VALUE, WrappingRow } from '../../../ui/index.js'
 import { getModeLabel } from '../../components/qsoLabels.js'
 import { useFormatters } from '../../hooks/useFormatters.js'
 import { useBand, useEditedQso, useFieldValue, useFormDispatch, useFormSelector } from '../hooks/formHooks.js'
-import { useClock } from '../hooks/useClock.js'
+import { useClock } from '../../hooks/useClock.js'
 import { ChipScroller } from './ChipScroller.jsx'
 
 function EditorChip({ editorName, label, ...chipProps }) {

@@ -7,7 +7,7 @@ import { Chip, DateField, Text, TimeField } from '../../../ui/index.js'
 import { FieldRow } from '../fields/FieldRow.jsx'
 import { FormField } from '../fields/FormField.jsx'
 import { useEditedQso, useFieldState, useFormSelector } from '../hooks/formHooks.js'
-import { useClock } from '../hooks/useClock.js'
+import { useClock } from '../../hooks/useClock.js'
 
 // The operator's own clock may be this far ahead of the phone's.
 const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS
