@@ -19,22 +19,21 @@ export function OverflowMenu({ items }) {
     item.onPress()
   }
 
+  const button = (
+    <IconButton icon="dots-vertical" label={t('common.moreActions')} color="onHeader" onPress={() => setIsOpen(true)} />
+  )
+  // A hidden Menu runs its closing animation, also on mount, and never shows again if it is opened during it.
+  if (!isOpen) return button
+
   return (
     <Menu
-      visible={isOpen}
+      visible
       anchorPosition="bottom"
       // An edge-to-edge window already measures the anchor from the top of the screen.
       statusBarHeight={0}
       overlayAccessibilityLabel={t('common.close')}
       onDismiss={() => setIsOpen(false)}
-      anchor={
-        <IconButton
-          icon="dots-vertical"
-          label={t('common.moreActions')}
-          color="onHeader"
-          onPress={() => setIsOpen(true)}
-        />
-      }
+      anchor={button}
     >
       {items.map((item) => (
         <Menu.Item

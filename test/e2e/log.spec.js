@@ -40,3 +40,43 @@ test('scrolling reaches the oldest contact of a log of several pages', async () 
 
   expect(await oldestRow.isVisible()).toBe(true)
 })
+
+test('a day header stops saying Today after midnight', async () => {
+  const { page } = await openApp({ qsos: [{ datetimeUtc: '2026-01-05T23:30:00.000Z' }] })
+  await page.clock.setSystemTime('2026-01-05T23:40:00Z')
+  await page.getByText('Today · Mon 5 Jan UTC').first().waitFor()
+
+  await page.clock.setSystemTime('2026-01-06T00:00:00Z')
+  await page.getByText('Today').first().waitFor({ state: 'detached' })
+
+  expect(await page.getByText('5 Jan').first().textContent()).toBe('Mon 5 Jan UTC')
+})
+
+describe('the detail screen’s menu', () => {
+  async function openDeleteDialog() {
+    const app = await openApp({ qsos: [{ callsign: 'JA1ABC' }] })
+    await app.pressButton(/JA1ABC/)
+    await app.pressButton('More actions')
+    await app.page.getByRole('menuitem', { name: 'Delete' }).click()
+    return app
+  }
+
+  test('opens again directly after it has closed', async () => {
+    const { page, pressButton } = await openDeleteDialog()
+    await pressButton('Cancel')
+
+    await pressButton('More actions')
+    await page.getByRole('menuitem', { name: 'Add to blacklist' }).click()
+
+    expect(await page.getByRole('textbox', { name: 'Callsign' }).inputValue()).toBe('JA1ABC')
+  })
+
+  test('a double tap on its confirmation leaves the contact deleted', async () => {
+    const { page, queryDatabase } = await openDeleteDialog()
+
+    await page.getByRole('button', { name: 'Delete' }).dblclick()
+    await page.getByText('Contact with JA1ABC deleted').waitFor()
+
+    expect(await queryDatabase('SELECT deleted FROM qsos')).toEqual([{ deleted: 1 }])
+  })
+})

@@ -23,8 +23,9 @@ export function DetailActions({ qso }) {
   const closeDialog = () => setDialogName(null)
 
   async function deleteQso() {
-    closeDialog()
+    // The dialog stays open during the write. A second tap on a QSL button behind it would restore the contact.
     const { isSaved } = await setQsoDeleted({ id: qso.id, deleted: true })
+    closeDialog()
     if (!isSaved) return
     navigation.goBack()
     showSnackbar({
