@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 
-import { formatHamlogRow } from '../test/logFiles.js'
+import { formatHamlogRow } from '../test/fixtures/logFiles.js'
 
 const SCRIPT_PATH = fileURLToPath(new URL('convertLog.js', import.meta.url))
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'convert-log-'))

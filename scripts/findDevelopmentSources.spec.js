@@ -8,7 +8,7 @@ function findInBundle(path) {
   return findDevelopmentSources({ sources }, PROJECT_ROOT)
 }
 
-test.each(['dev/standIns/billing.js', 'test/createQsoInput.js', 'src/App.spec.jsx'])('reports %s', (path) => {
+test.each(['dev/standIns/billing.js', 'test/fixtures/createQsoInput.js', 'src/App.spec.jsx'])('reports %s', (path) => {
   expect(findInBundle(path)).toEqual([path])
 })
 

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { BackHandler, Modal, Platform } from 'react-native'
 
-import { mountApp, renderApp } from '../test/renderApp.jsx'
-import { enterText, getField, renderNewForm } from '../test/renderQsoForm.js'
+import { mountApp, renderApp } from '../test/screens/renderApp.jsx'
 import { pressButton } from '../test/screens/controls.js'
+import { enterText, getField, renderNewForm } from '../test/screens/renderQsoForm.js'
 
 afterEach(() => jest.restoreAllMocks())
 

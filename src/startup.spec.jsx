@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native'
 
-import { createScreenServices, mountApp, renderApp } from '../test/renderApp.jsx'
+import { createScreenServices, mountApp, renderApp } from '../test/screens/renderApp.jsx'
 
 describe('start-up', () => {
   test('lists the contacts that an earlier launch stored', async () => {

@@ -1,4 +1,4 @@
-import { createTestForm, FORM_NOW_MS, typeValues } from '../../test/createTestForm.js'
+import { createTestForm, FORM_NOW_MS, typeValues } from '../../test/fixtures/createTestForm.js'
 import { HOUR_MS, MINUTE_MS } from '../dates.js'
 import { buildCarryOver } from './carryOver.js'
 import { applyFill } from './changeForm.js'

@@ -1,4 +1,4 @@
-import { createTestForm, typeValues } from '../../test/createTestForm.js'
+import { createTestForm, typeValues } from '../../test/fixtures/createTestForm.js'
 import { findMunicipality } from '../municipalities/index.js'
 import { applyArea, applyFill, applySuggestion } from './changeForm.js'
 

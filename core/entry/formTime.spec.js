@@ -1,4 +1,4 @@
-import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../test/createTestForm.js'
+import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../test/fixtures/createTestForm.js'
 import { HOUR_MS, MINUTE_MS } from '../dates.js'
 import { getFormTimestamp, hasTypedDate, resumeDraft } from './formTime.js'
 

@@ -1,4 +1,4 @@
-import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../test/createTestForm.js'
+import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../test/fixtures/createTestForm.js'
 import { buildQso } from '../qsos/buildQso.js'
 import { editQso } from '../qsos/editQso.js'
 import { getQsoChanges, getQsoInput } from './qsoConversion.js'

@@ -1,4 +1,4 @@
-import { createTestEditForm, createTestForm, typeValues } from '../../test/createTestForm.js'
+import { createTestEditForm, createTestForm, typeValues } from '../../test/fixtures/createTestForm.js'
 import { validateForm } from './validateForm.js'
 
 function validateNewValues(values) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { createStoredQso } from '../../test/createStoredQso.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
 import {
   exportLog,
   formatAdifRecord,
@@ -8,7 +8,7 @@ import {
   formatZlogRow,
   readQsos,
   ZLOG_HEADER
-} from '../../test/logFiles.js'
+} from '../../test/fixtures/logFiles.js'
 import { parseRecord } from '../sync/index.js'
 import { ENCODINGS, EXPORT_FORMATS, IMPORT_FORMATS, LogRefusal } from './index.js'
 

@@ -1,4 +1,4 @@
-import { formatAdifRecord, formatHamlogRow, readLogContent, readQsos } from '../../test/logFiles.js'
+import { formatAdifRecord, formatHamlogRow, readLogContent, readQsos } from '../../test/fixtures/logFiles.js'
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from './limits.js'
 
 describe('encoding', () => {

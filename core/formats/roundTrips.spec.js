@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { createStoredQso } from '../../test/createStoredQso.js'
-import { exportLog, readQsos } from '../../test/logFiles.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
+import { exportLog, readQsos } from '../../test/fixtures/logFiles.js'
 import { QSL_ROUTES, QSL_SENT_STATES } from '../qsos/qslStates.js'
 import { EXPORT_FORMATS } from './createLogWriter.js'
 

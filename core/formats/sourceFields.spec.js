@@ -1,4 +1,4 @@
-import { exportLog, formatAdifRecord, formatHamlogRow, readQsos } from '../../test/logFiles.js'
+import { exportLog, formatAdifRecord, formatHamlogRow, readQsos } from '../../test/fixtures/logFiles.js'
 import { editQso } from '../qsos/editQso.js'
 
 async function editImportedQso(text, changes) {

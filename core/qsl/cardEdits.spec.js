@@ -1,4 +1,4 @@
-import { createStoredQso } from '../../test/createStoredQso.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
 import { editQso, getQslChanges, QSL_ROUTES, QSL_SENT_STATES } from '../index.js'
 import { editCard, revertCardEdit } from './cardEdits.js'
 

@@ -1,4 +1,4 @@
-import { createQsoInput } from '../../test/createQsoInput.js'
+import { createQsoInput } from '../../test/fixtures/createQsoInput.js'
 import { buildQso } from './buildQso.js'
 import { QSO_CONTENT_FIELDS } from './qsoFields.js'
 

@@ -1,4 +1,4 @@
-import { createStoredQso } from '../../test/createStoredQso.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
 import { editQso } from './editQso.js'
 import { getQslChanges } from './qslStates.js'
 

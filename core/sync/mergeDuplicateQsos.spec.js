@@ -1,4 +1,4 @@
-import { createStoredQso } from '../../test/createStoredQso.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
 import { editQso } from '../qsos/editQso.js'
 import { mergeDuplicateQsos } from './mergeDuplicateQsos.js'
 

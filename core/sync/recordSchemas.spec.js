@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { createStoredQso } from '../../test/createStoredQso.js'
+import { createStoredQso } from '../../test/fixtures/createStoredQso.js'
 import { createWireQso } from '../../test/sync/syncFixtures.js'
 import { createRecordBuilder, readLog } from '../formats/index.js'
 import { createBlacklistEntry, createRecord } from '../records.js'

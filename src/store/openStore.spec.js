@@ -1,5 +1,5 @@
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage.js'
-import { openTestStore } from '../../test/openTestStore.js'
+import { openTestStore } from '../../test/store/openTestStore.js'
 import { waitUntil } from '../../test/timing/waitUntil.js'
 import { selectPersistError } from './device/deviceSlice.js'
 import { selectLanguage, selectTimeZone, updateDisplaySettings } from './settings/settingsSlice.js'

@@ -4,7 +4,7 @@ import path from 'node:path'
 import { createInstance } from 'i18next'
 
 import { resolveProjectPath } from '../../dev/projectFiles.js'
-import { createQsoInput } from '../createQsoInput.js'
+import { createQsoInput } from '../fixtures/createQsoInput.js'
 
 const ACTION_TIMEOUT_MS = 30_000
 const STARTUP_TIMEOUT_MS = 90_000

@@ -1,5 +1,5 @@
-import { createDistinctInputs } from '../createDistinctInputs.js'
-import { createHamlogText } from '../logFiles.js'
+import { createDistinctInputs } from '../fixtures/createDistinctInputs.js'
+import { createHamlogText } from '../fixtures/logFiles.js'
 import { suspendStatement } from './suspendStatement.js'
 
 export async function openSettingsScreen({ t, openTab, pressButton }, titleKey) {

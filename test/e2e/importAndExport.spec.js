@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises'
 import iconv from 'iconv-lite'
 
 import { chooseImportFile, openSettingsScreen, startSuspendedImport } from '../browser/settingsSteps.js'
-import { createDistinctInputs } from '../createDistinctInputs.js'
-import { createHamlogText } from '../logFiles.js'
+import { createDistinctInputs } from '../fixtures/createDistinctInputs.js'
+import { createHamlogText } from '../fixtures/logFiles.js'
 import { openApp } from './openApp.js'
 
 const listCallsigns = async (app) => (await app.queryDatabase('SELECT callsign FROM qsos')).map((qso) => qso.callsign)

@@ -1,7 +1,7 @@
 import { splitTimestamp } from '@yamabiko/core'
 
 import { dragRow } from '../browser/dragRow.js'
-import { createDistinctInputs } from '../createDistinctInputs.js'
+import { createDistinctInputs } from '../fixtures/createDistinctInputs.js'
 import { openApp } from './openApp.js'
 
 const SENT_CARDS_SQL = "SELECT callsign, qslSentDate FROM qsos WHERE qslSent = 'sent'"

@@ -5,7 +5,7 @@ import { insertPreset, updatePreset } from '../../src/store/presets/presetReposi
 import { insertQso, updateQso } from '../../src/store/qsos/qsoRepository.js'
 import { purgeTombstones } from '../../src/store/sync/purgeTombstones.js'
 import { SYNCED_LISTS } from '../../src/store/sync/syncedLists.js'
-import { createQsoInput } from '../createQsoInput.js'
+import { createQsoInput } from '../fixtures/createQsoInput.js'
 import { createApiClient } from './apiClient.js'
 import { openDevice } from './openDevice.js'
 import { dropResponse, runBeforeResponse } from './startFaultProxy.js'

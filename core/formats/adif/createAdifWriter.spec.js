@@ -1,5 +1,5 @@
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { exportLog, formatAdifRecord, formatZlogRow, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { exportLog, formatAdifRecord, formatZlogRow, readQsos } from '../../../test/fixtures/logFiles.js'
 
 const exportQso = (overrides, presets) => exportLog('adif', [createStoredQso(overrides)], presets).text
 

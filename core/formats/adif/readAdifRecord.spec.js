@@ -1,4 +1,4 @@
-import { formatAdifRecord, readLogContent, readQsos } from '../../../test/logFiles.js'
+import { formatAdifRecord, readLogContent, readQsos } from '../../../test/fixtures/logFiles.js'
 
 const START = '<CALL:6>JA1QRA <QSO_DATE:8>20260105 <TIME_ON:4>0100 '
 

@@ -1,5 +1,5 @@
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { exportLog, formatAdifRecord, readLogContent, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { exportLog, formatAdifRecord, readLogContent, readQsos } from '../../../test/fixtures/logFiles.js'
 
 test('starts with the byte order mark that Japanese Excel needs', () => {
   expect([...exportLog('csv', []).bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf])

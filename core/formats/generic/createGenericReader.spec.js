@@ -1,4 +1,4 @@
-import { readLogContent, readQsos } from '../../../test/logFiles.js'
+import { readLogContent, readQsos } from '../../../test/fixtures/logFiles.js'
 
 const QSO = { callsign: 'JA1QRA', datetimeUtc: '2026-01-05T09:03:00.000Z', frequencyMhz: '7.025' }
 

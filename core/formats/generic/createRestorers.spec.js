@@ -1,4 +1,4 @@
-import { readQsos } from '../../../test/logFiles.js'
+import { readQsos } from '../../../test/fixtures/logFiles.js'
 
 /** Reads one contact on 2026-01-05 for each of `cells` under `header`. */
 function readColumn(header, cells) {

@@ -1,4 +1,4 @@
-import { readQsos } from '../../../test/logFiles.js'
+import { readQsos } from '../../../test/fixtures/logFiles.js'
 
 test.each([
   ['2026.1.5', '903'],

@@ -1,5 +1,5 @@
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { exportLog, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { exportLog, readQsos } from '../../../test/fixtures/logFiles.js'
 
 const exportQso = (overrides) => exportLog('hamlog', [createStoredQso(overrides)])
 

@@ -1,4 +1,4 @@
-import { formatHamlogRow, readLogContent, readQsos } from '../../../test/logFiles.js'
+import { formatHamlogRow, readLogContent, readQsos } from '../../../test/fixtures/logFiles.js'
 
 test('reads the zone and the no-card mark of each row', async () => {
   const text =

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { exportLog, formatHamlogRow, readLogContent, readQsos } from '../../../test/logFiles.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { exportLog, formatHamlogRow, readLogContent, readQsos } from '../../../test/fixtures/logFiles.js'
 import { isDuplicate } from '../../qsos/duplicates.js'
 import { createImportPlanner } from './createImportPlanner.js'
 import { createRecordBuilder } from './createRecordBuilder.js'

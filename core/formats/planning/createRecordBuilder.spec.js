@@ -1,4 +1,10 @@
-import { exportLog, formatAdifRecord, formatHamlogRow, readLogContent, readQsos } from '../../../test/logFiles.js'
+import {
+  exportLog,
+  formatAdifRecord,
+  formatHamlogRow,
+  readLogContent,
+  readQsos
+} from '../../../test/fixtures/logFiles.js'
 import { countUnsentCards, createRecordBuilder } from './createRecordBuilder.js'
 
 test('counts the cards that have a route and no sent mark', async () => {

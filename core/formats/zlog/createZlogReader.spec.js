@@ -1,4 +1,4 @@
-import { formatZlogRow, readLogContent, readQsos, ZLOG_HEADER } from '../../../test/logFiles.js'
+import { formatZlogRow, readLogContent, readQsos, ZLOG_HEADER } from '../../../test/fixtures/logFiles.js'
 
 test.each([
   ['cp932', ''],

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs'
 import { screen } from '@testing-library/react-native'
 
 import packageManifest from '../../../package.json'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 import { LICENSES } from './licenses.generated.js'
 
 const NOTICE_NAMES = readFileSync('NOTICE.md', 'utf8').match(/(?<=^## ).+/gm)

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { seedStore } from '../../../dev/sampleLog/seedStore.js'
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { pressControl } from '../../../test/screens/controls.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 
 async function openExportScreen(qsos = [{}]) {
   const app = await renderApp({ qsos })

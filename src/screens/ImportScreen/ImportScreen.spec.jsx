@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native'
 import iconv from 'iconv-lite'
 
-import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
-import { createHamlogText } from '../../../test/logFiles.js'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
+import { createHamlogText } from '../../../test/fixtures/logFiles.js'
 import { pressControl } from '../../../test/screens/controls.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 
 /** Opens the Import screen and picks a file with `content`. */
 async function chooseFile(content, seed) {

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { buildLookupResult } from '@yamabiko/core/lookup'
 
 import { createJsonResponse, startFakeServer } from '../../../test/lookup/startFakeServer.js'
-import { renderApp } from '../../../test/renderApp.jsx'
 import { pressButton, pressControl } from '../../../test/screens/controls.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 
 const LICENSE = {
   licensee: null,

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
 
-import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
 import { findButton, pressButton, pressControl } from '../../../test/screens/controls.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 
 const findTab = (name) => screen.findByRole('tab', { name })
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { renderApp } from '../../../test/renderApp.jsx'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 import { simulateDate } from '../../../test/timing/simulateDate.js'
 
 async function openDetail(qso = {}) {

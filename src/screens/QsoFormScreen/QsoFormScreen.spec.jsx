@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { createTestForm, typeValues } from '../../../test/createTestForm.js'
-import { renderApp } from '../../../test/renderApp.jsx'
-import { enterText, getField, renderEditForm, renderNewForm } from '../../../test/renderQsoForm.js'
+import { createTestForm, typeValues } from '../../../test/fixtures/createTestForm.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 import { pressButton } from '../../../test/screens/controls.js'
+import { enterText, getField, renderEditForm, renderNewForm } from '../../../test/screens/renderQsoForm.js'
 import { updateDraft } from '../../store/entry/entrySlice.js'
 import { qsoApi } from '../../store/qsos/qsoApi.js'
 import { updateDisplaySettings } from '../../store/settings/settingsSlice.js'

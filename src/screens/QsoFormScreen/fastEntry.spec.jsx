@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter } from 'react-native'
 
-import { enterText, getField, renderNewForm } from '../../../test/renderQsoForm.js'
 import { pressButton } from '../../../test/screens/controls.js'
+import { enterText, getField, renderNewForm } from '../../../test/screens/renderQsoForm.js'
 import { simulateDate } from '../../../test/timing/simulateDate.js'
 
 const KNOWN_STATION = { callsign: 'JA1ABC', name: '山田', theirQth: '東京都八王子市', theirAreaCode: '1002' }

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 
 import { createNotificationsStandIn } from '../../../dev/standIns/notifications.js'
-import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 import { qslApi } from '../../store/qsl/qslApi.js'
 import { qsoApi } from '../../store/qsos/qsoApi.js'
 import { selectReminderSetting } from '../../store/reminder/reminderSlice.js'

@@ -3,7 +3,7 @@ import { Linking } from 'react-native'
 
 import { expirePremium, grantPremium } from '../../../dev/standIns/entitlements.js'
 import { createNetworkStandIn } from '../../../dev/standIns/network.js'
-import { renderApp } from '../../../test/renderApp.jsx'
+import { renderApp } from '../../../test/screens/renderApp.jsx'
 
 async function openSubscriptionScreen({ outcome = 'purchased', ...options } = {}) {
   // The offer needs an `apiUrl`, but an offline device sends nothing to it. Completed purchases are tested end to end.

@@ -1,5 +1,5 @@
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { QSO_PAGE_SIZE } from '../qsos/qsoPages.js'
 import { qsoTable } from '../qsos/qsoRepository.js'

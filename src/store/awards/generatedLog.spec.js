@@ -1,8 +1,8 @@
 import { listMunicipalities } from '@yamabiko/core'
 import fc from 'fast-check'
 
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoTable } from '../qsos/qsoRepository.js'
 import { awardApi } from './awardApi.js'
 

@@ -1,4 +1,4 @@
-import { openTestStore } from '../../../test/openTestStore.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { blacklistTable, findBlacklistEntry, listBlacklistEntries, saveBlacklistEntry } from './blacklistRepository.js'
 
 let database

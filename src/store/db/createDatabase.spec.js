@@ -1,7 +1,7 @@
 import { setTimeout as waitMilliseconds } from 'node:timers/promises'
 
 import { createMemoryDatabase } from '../../../dev/standIns/memoryDatabase.js'
-import { sqlite3 } from '../../../test/openTestStore.js'
+import { sqlite3 } from '../../../test/store/openTestStore.js'
 import { serializeError } from '../errors.js'
 import { openDatabase } from './openDatabase.js'
 

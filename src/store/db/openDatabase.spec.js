@@ -1,5 +1,5 @@
 import { createMemoryDatabase } from '../../../dev/standIns/memoryDatabase.js'
-import { sqlite3 } from '../../../test/openTestStore.js'
+import { sqlite3 } from '../../../test/store/openTestStore.js'
 import { openDatabase } from './openDatabase.js'
 
 const CREATE_NOTES = ['CREATE TABLE notes (text TEXT)', "INSERT INTO notes VALUES ('stored')"]

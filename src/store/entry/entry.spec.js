@@ -1,8 +1,8 @@
 import { createEditForm, MINUTE_MS, validateForm } from '@yamabiko/core'
 
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../../test/createTestForm.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
+import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../../test/fixtures/createTestForm.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { saveStationProfile } from '../settings/settingsSlice.js'
 import { entryApi } from './entryApi.js'

@@ -1,9 +1,9 @@
 import { addMilliseconds, isApproximateDistance } from '@yamabiko/core'
 
 import { LOCATION_SCENARIOS } from '../../../dev/standIns/location.js'
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { startTestServer } from '../../../test/server/startTestServer.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { getQso } from '../qsos/qsoRepository.js'
 import { saveStationProfile, selectStationProfile, updateDisplaySettings } from '../settings/settingsSlice.js'

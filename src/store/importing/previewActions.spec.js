@@ -1,8 +1,8 @@
 import { MAX_IMPORT_BYTES } from '@yamabiko/core/formats'
 
-import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
-import { createHamlogText } from '../../../test/logFiles.js'
-import { openTransferStore } from '../../../test/openTransferStore.js'
+import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
+import { createHamlogText } from '../../../test/fixtures/logFiles.js'
+import { openTransferStore } from '../../../test/store/openTransferStore.js'
 import { readImportFile } from './previewActions.js'
 
 describe('readImportFile', () => {

@@ -1,8 +1,8 @@
 import { addMilliseconds, DAY_MS } from '@yamabiko/core'
 
-import { createQsoInput } from '../../../test/createQsoInput.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { setUpLookupServer } from '../../../test/lookup/setUpLookupServer.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { waitUntil } from '../../../test/timing/waitUntil.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { lookupApi, recentLookupApi } from './lookupApi.js'

@@ -1,6 +1,6 @@
-import { createDistinctInputs } from '../../../test/createDistinctInputs.js'
-import { insertCards } from '../../../test/insertCards.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
+import { insertCards } from '../../../test/store/insertCards.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { CARD_PAGE_SIZE, countQueuedCards, listCardIds, listCards, searchCards } from './cardPages.js'
 

@@ -1,5 +1,5 @@
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { saveBlacklistEntry } from '../blacklist/blacklistRepository.js'
 import { listQsos, QSO_PAGE_SIZE } from './qsoPages.js'
 import { insertQso, qsoTable } from './qsoRepository.js'

@@ -1,5 +1,5 @@
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { findDuplicateQso, getQso, insertQso, qsoTable, updateQso } from './qsoRepository.js'
 
 let database

@@ -1,5 +1,5 @@
 import { createNotificationsStandIn } from '../../../dev/standIns/notifications.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { reminderApi } from './reminderApi.js'
 import { updateReminderSetting } from './reminderSlice.js'
 

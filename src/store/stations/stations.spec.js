@@ -1,9 +1,9 @@
 import { addMilliseconds, buildQso, createRecord, MINUTE_MS } from '@yamabiko/core'
 import fc from 'fast-check'
 
-import { createQsoInput } from '../../../test/createQsoInput.js'
-import { createStoredQso } from '../../../test/createStoredQso.js'
-import { openTestStore } from '../../../test/openTestStore.js'
+import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
+import { createStoredQso } from '../../../test/fixtures/createStoredQso.js'
+import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoTable } from '../qsos/qsoRepository.js'
 import { stationApi } from './stationApi.js'
 import { MAX_SORTED_MATCH_COUNT, MAX_SUGGESTION_COUNT } from './stationSuggestions.js'

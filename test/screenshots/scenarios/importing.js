@@ -2,8 +2,8 @@ import iconv from 'iconv-lite'
 
 import { chooseImportFile, openSettingsScreen } from '../../browser/settingsSteps.js'
 import { suspendStatement } from '../../browser/suspendStatement.js'
-import { createDistinctInputs } from '../../createDistinctInputs.js'
-import { createHamlogText } from '../../logFiles.js'
+import { createDistinctInputs } from '../../fixtures/createDistinctInputs.js'
+import { createHamlogText } from '../../fixtures/logFiles.js'
 
 const HAMLOG_ROWS = [
   { callsign: 'JA1ABC', name: '山田 太郎', qth: '東京都八王子市' },

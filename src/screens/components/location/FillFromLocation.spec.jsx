@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { grantPremium } from '../../../../dev/standIns/entitlements.js'
-import { renderApp } from '../../../../test/renderApp.jsx'
+import { renderApp } from '../../../../test/screens/renderApp.jsx'
 
 /** Presses the button on a new contact's form. The device has no server, like one without a signal. */
 async function fillFromLocation(scenarioName, { actions = [grantPremium()] } = {}) {

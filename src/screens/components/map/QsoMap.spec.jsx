@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { expirePremium, grantPremium } from '../../../../dev/standIns/entitlements.js'
-import { renderApp } from '../../../../test/renderApp.jsx'
+import { renderApp } from '../../../../test/screens/renderApp.jsx'
 
 const QSO = { myCallsign: 'JA1QRP', myQth: '35.68,139.76', theirQth: '34.69,135.50' }
 const MAP_LABEL = 'Map of the path from JA1QRP to JA1ABC'

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { completeDraft } from '../src/store/entry/entrySlice.js'
-import { qsoTable } from '../src/store/qsos/qsoRepository.js'
-import { createTestForm, typeValues } from './createTestForm.js'
+import { completeDraft } from '../../src/store/entry/entrySlice.js'
+import { qsoTable } from '../../src/store/qsos/qsoRepository.js'
+import { createTestForm, typeValues } from '../fixtures/createTestForm.js'
+import { pressButton } from './controls.js'
 import { renderApp } from './renderApp.jsx'
-import { pressButton } from './screens/controls.js'
 
 export const getField = (label) => screen.getByLabelText(label)
 

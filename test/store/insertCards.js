@@ -1,8 +1,8 @@
 import { addMilliseconds, HOUR_MS } from '@yamabiko/core'
 
-import { qsoTable } from '../src/store/qsos/qsoRepository.js'
-import { createQsoInput } from './createQsoInput.js'
-import { createStoredQso } from './createStoredQso.js'
+import { qsoTable } from '../../src/store/qsos/qsoRepository.js'
+import { createQsoInput } from '../fixtures/createQsoInput.js'
+import { createStoredQso } from '../fixtures/createStoredQso.js'
 
 /** Stores a contact for each of `inputs`, one hour apart, and returns their ids. A card is queued by default. */
 export async function insertCards(database, inputs) {

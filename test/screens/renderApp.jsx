@@ -1,11 +1,11 @@
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
-import { getStoreDatabase, seedDatabase } from '../dev/sampleLog/seedStore.js'
-import { App } from '../src/App.jsx'
-import { openDatabase } from '../src/store/db/openDatabase.js'
-import { createQsoInput } from './createQsoInput.js'
-import { createTestServices } from './createTestServices.js'
+import { getStoreDatabase, seedDatabase } from '../../dev/sampleLog/seedStore.js'
+import { App } from '../../src/App.jsx'
+import { openDatabase } from '../../src/store/db/openDatabase.js'
+import { createQsoInput } from '../fixtures/createQsoInput.js'
+import { createTestServices } from '../store/createTestServices.js'
 
 const STARTUP_TIMEOUT_MS = 240_000
 

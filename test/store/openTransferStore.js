@@ -1,10 +1,10 @@
-import { seedStore } from '../dev/sampleLog/seedStore.js'
-import { exportApi } from '../src/store/exporting/exportApi.js'
-import { writeExport } from '../src/store/exporting/writeExport.js'
-import { importLog } from '../src/store/importing/importActions.js'
-import { previewImport } from '../src/store/importing/previewActions.js'
-import { qsoTable } from '../src/store/qsos/qsoRepository.js'
-import { createQsoInput } from './createQsoInput.js'
+import { seedStore } from '../../dev/sampleLog/seedStore.js'
+import { exportApi } from '../../src/store/exporting/exportApi.js'
+import { writeExport } from '../../src/store/exporting/writeExport.js'
+import { importLog } from '../../src/store/importing/importActions.js'
+import { previewImport } from '../../src/store/importing/previewActions.js'
+import { qsoTable } from '../../src/store/qsos/qsoRepository.js'
+import { createQsoInput } from '../fixtures/createQsoInput.js'
 import { openTestStore } from './openTestStore.js'
 
 /** Returns a seeded `openTestStore` with the steps that import and export tests share. */
