@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { GroupHeader } from '../../ui/index.js'
+import { ListCell } from '../components/ListCell.jsx'
 import { useFormatters } from '../hooks/useFormatters.js'
 import { EntityGroupRow } from './EntityGroupRow.jsx'
 import { EntityRow } from './EntityRow.jsx'
@@ -33,6 +34,7 @@ export function EntityList({ award, statusesByKey, statusFilter, emptyState, onO
       data={items}
       renderItem={renderItem}
       keyExtractor={({ type, key }) => `${type}:${key}`}
+      CellRendererComponent={ListCell}
       getItemType={({ type }) => type}
     />
   )

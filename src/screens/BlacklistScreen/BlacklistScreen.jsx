@@ -16,6 +16,7 @@ import {
   Screen
 } from '../../ui/index.js'
 import { BlacklistEntryDialog } from '../components/BlacklistEntryDialog.jsx'
+import { ListCell } from '../components/ListCell.jsx'
 import { useFormatters } from '../hooks/useFormatters.js'
 
 export function BlacklistScreen() {
@@ -57,6 +58,7 @@ export function BlacklistScreen() {
           data={entries}
           renderItem={renderEntry}
           keyExtractor={(entry) => entry.id}
+          CellRendererComponent={ListCell}
           contentContainerStyle={styles.list}
         />
         <FloatingButton {...addButtonProps} />

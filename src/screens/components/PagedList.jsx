@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 
 import { QueryView } from '../../ui/index.js'
+import { ListCell } from './ListCell.jsx'
 
 // By default FlashList holds the first visible row in position, which would hide a new row above it.
 const VISIBLE_CONTENT_POSITION = { disabled: true }
@@ -21,6 +22,7 @@ export function PagedList({ query, items, emptyState, ...listProps }) {
         data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
