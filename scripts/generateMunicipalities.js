@@ -1,7 +1,14 @@
 // Usage: node scripts/generateMunicipalities.js PATH_OF_TRUSTEDQSL_CONFIG_XML
 import { createRequire } from 'node:module'
 
-import { matchMunicipalityCode, matchPrefectureCode, readJarlAreas } from './tables/jarlAreaCodes.js'
+import {
+  CITY_CODE_LENGTH,
+  COUNTY_CODE_LENGTH,
+  matchMunicipalityCode,
+  matchPrefectureCode,
+  readJarlAreas,
+  WARD_CODE_LENGTH
+} from './tables/jarlAreaCodes.js'
 import { locateMunicipality } from './tables/locateMunicipality.js'
 import { readMunicipalities, readPrefectures } from './tables/readPostalNames.js'
 import { formatLines, writeGeneratedModule } from './tables/writeGeneratedModule.js'
@@ -23,9 +30,6 @@ const HOKKAIDO_SUBPREFECTURE_NAMES = {
   Soya: '宗谷',
   Tokachi: '十勝'
 }
-const CITY_CODE_LENGTH = 4
-const COUNTY_CODE_LENGTH = 5
-const WARD_CODE_LENGTH = 6
 
 const [configPath] = process.argv.slice(2)
 if (!configPath) {

@@ -2,6 +2,11 @@ import { readFileSync } from 'node:fs'
 
 import { getRomajiKey } from '../../core/municipalities/nameKeys.js'
 
+const PREFECTURE_CODE_LENGTH = 2
+export const CITY_CODE_LENGTH = 4
+export const COUNTY_CODE_LENGTH = 5
+export const WARD_CODE_LENGTH = 6
+
 const TOKYO_WARDS_CODE = '1001'
 
 // Misspellings in TrustedQSL's config.xml, and codes that are newer than it.
@@ -86,14 +91,14 @@ function matchAreaCode(jarlAreas, unit, codePrefix, codeLength) {
 }
 
 export function matchPrefectureCode(jarlAreas, prefecture) {
-  return matchAreaCode(jarlAreas, prefecture, '', 2)
+  return matchAreaCode(jarlAreas, prefecture, '', PREFECTURE_CODE_LENGTH)
 }
 
 export function matchMunicipalityCode(jarlAreas, { jisCode, prefecture, parent, unit }) {
   const override = Object.entries(JIS_CODES_BY_AREA_CODE).find(([, jisCodes]) => jisCodes.includes(jisCode))
   if (override) return override[0]
-  if (unit.name.endsWith('市')) return matchAreaCode(jarlAreas, unit, prefecture.areaCode, 4)
-  if (!unit.name.endsWith('区')) return matchAreaCode(jarlAreas, parent, prefecture.areaCode, 5)
-  const cityCode = parent ? matchAreaCode(jarlAreas, parent, prefecture.areaCode, 4) : TOKYO_WARDS_CODE
-  return matchAreaCode(jarlAreas, unit, cityCode, 6)
+  if (unit.name.endsWith('市')) return matchAreaCode(jarlAreas, unit, prefecture.areaCode, CITY_CODE_LENGTH)
+  if (!unit.name.endsWith('区')) return matchAreaCode(jarlAreas, parent, prefecture.areaCode, COUNTY_CODE_LENGTH)
+  const cityCode = parent ? matchAreaCode(jarlAreas, parent, prefecture.areaCode, CITY_CODE_LENGTH) : TOKYO_WARDS_CODE
+  return matchAreaCode(jarlAreas, unit, cityCode, WARD_CODE_LENGTH)
 }

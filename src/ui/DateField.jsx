@@ -6,9 +6,8 @@ import { Calendar } from 'react-native-paper-dates'
 
 import { useStyles } from '../styles/useStyles.js'
 import { BottomSheet } from './BottomSheet.jsx'
-import { IconButton } from './IconButton.jsx'
+import { PickerField } from './PickerField.jsx'
 import './registerPickerTranslations.js'
-import { ASCII_INPUT_PROPS, TextField } from './TextField.jsx'
 
 // ADIF's earliest date is in 1930.
 const FIRST_YEAR = 1930
@@ -27,22 +26,17 @@ export function DateField({ label, value, onChangeText, ...fieldProps }) {
 
   return (
     <>
-      <TextField
-        {...ASCII_INPUT_PROPS}
-        keyboardType="number-pad"
+      <PickerField
         label={label}
         value={value}
         onChangeText={onChangeText}
-        textVariant="mono"
         placeholder="YYYY-MM-DD"
         maxLength={11}
-        accessory={
-          <IconButton
-            icon="calendar"
-            label={t('common.openCalendar', { label })}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        }
+        pickerButton={{
+          icon: 'calendar',
+          label: t('common.openCalendar', { label }),
+          onPress: () => setIsPickerOpen(true)
+        }}
         {...fieldProps}
       />
       {isPickerOpen && (

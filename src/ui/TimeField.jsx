@@ -3,9 +3,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TimePickerModal } from 'react-native-paper-dates'
 
-import { IconButton } from './IconButton.jsx'
+import { PickerField } from './PickerField.jsx'
 import './registerPickerTranslations.js'
-import { ASCII_INPUT_PROPS, TextField } from './TextField.jsx'
 
 /** A time that is typed (`0932`, `9:32`) or chosen on a clock. `value` is the text; `parseTypedTime` reads it. */
 export function TimeField({ label, value, onChangeText, ...fieldProps }) {
@@ -20,22 +19,17 @@ export function TimeField({ label, value, onChangeText, ...fieldProps }) {
 
   return (
     <>
-      <TextField
-        {...ASCII_INPUT_PROPS}
-        keyboardType="number-pad"
+      <PickerField
         label={label}
         value={value}
         onChangeText={onChangeText}
-        textVariant="mono"
         placeholder="HH:MM"
         maxLength={5}
-        accessory={
-          <IconButton
-            icon="clock-outline"
-            label={t('common.openClock', { label })}
-            onPress={() => setIsPickerOpen(true)}
-          />
-        }
+        pickerButton={{
+          icon: 'clock-outline',
+          label: t('common.openClock', { label }),
+          onPress: () => setIsPickerOpen(true)
+        }}
         {...fieldProps}
       />
       {isPickerOpen && (
