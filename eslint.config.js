@@ -87,7 +87,7 @@ export default [
     files: ['dev/preview/**/*.{js,jsx}', 'test/{e2e,screenshots}/**/*.js'],
     languageOptions: { globals: globals.browser }
   },
-  { files: ['test/**/*.{js,jsx,cjs}', ...SPEC_FILES], languageOptions: { globals: globals.jest } },
+  { files: ['test/**/*.{js,jsx,cjs}', ...SPEC_FILES], languageOptions: { globals: { ...globals.jest, it: 'off' } } },
 
   restrictImports(['index.js'], []),
   restrictImports(['core/**/*.js'], [REACT, NODE_MODULES, forbidDirectories('src', 'server')]),

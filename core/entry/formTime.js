@@ -72,7 +72,10 @@ export function pinFormTime(form, timeMs) {
   return setValues(form, { ...(isBlank(form, 'date') && { date }), ...(isBlank(form, 'time') && { time }) }, 'clock')
 }
 
-/** Returns the form of a stored draft. An old draft keeps the time of its last change instead of following the clock. */
+/**
+ * Returns the form of a stored draft.
+ * An old draft keeps the time of its last change instead of following the clock.
+ */
 export function resumeDraft({ form, changedAtMs }, nowMs) {
   return nowMs - changedAtMs > LIVE_DRAFT_MAX_AGE_MS ? pinFormTime(form, changedAtMs) : form
 }

@@ -59,7 +59,10 @@ function getRank({ ownNames, allNames }, terms) {
   return terms.some(({ prefix }) => allNames.includes(prefix)) ? 2 : 3
 }
 
-/** Returns up to `limit` municipalities that match every word of `query` by number, kanji, kana or romaji, best first. */
+/**
+ * Returns up to `limit` municipalities that match every word of `query` by number, kanji, kana or
+ * romaji, best first.
+ */
 export function searchMunicipalities(query, limit) {
   const terms = (normalizeAreaCode(query).match(/[^\s,、]+/g) ?? []).map(createSearchTerm)
   if (terms.length === 0) return []

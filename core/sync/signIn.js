@@ -18,7 +18,10 @@ export const emailSchema = z
 
 export const tokenResponseSchema = z.object({ token: z.string().min(1), accountId: z.string().min(1) })
 
-/** Returns the digits of a code that is partly typed, or pasted with spaces, after other digits or within a sentence. */
+/**
+ * Returns the digits of a code that is partly typed, or pasted with spaces, after other digits or
+ * within a sentence.
+ */
 export function extractSignInCode(text) {
   const normalizedText = normalizeText(text)
   return (

@@ -3,7 +3,10 @@ import { View } from 'react-native'
 import { Icon } from './Icon.jsx'
 import { ListRow } from './ListRow.jsx'
 
-/** A single choice among `options` (`{ value, label, description }`). An option's `accessory` replaces its radio icon. */
+/**
+ * A single choice among `options` (`{ value, label, description }`).
+ * An option's `accessory` replaces its radio icon.
+ */
 export function RadioList({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label}>

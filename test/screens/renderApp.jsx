@@ -29,7 +29,8 @@ export function mountApp(services, onStoreOpen) {
 }
 
 /**
- * Renders the whole app and waits for its first screen. `services` overrides services, and an earlier result's `services`
+ * Renders the whole app and waits for its first screen.
+ * `services` overrides services, and an earlier result's `services`
  * simulates a restart. `actions` are dispatched once the store is open. The other options are the seed of
  * `seedDatabase`, with each of `qsos` completed by `createQsoInput`; the result includes the seeded records.
  */

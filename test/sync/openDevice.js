@@ -5,6 +5,7 @@ import { runSync } from '../../src/store/sync/runSync.js'
 import { syncApi } from '../../src/store/sync/syncApi.js'
 import { selectSyncRun } from '../../src/store/sync/syncSlice.js'
 import { createQsoInput } from '../fixtures/createQsoInput.js'
+import { createQsoEndpoint } from '../store/createQsoEndpoint.js'
 import { openTestStore, sqlite3 } from '../store/openTestStore.js'
 import { createApiClient } from './apiClient.js'
 import { createKillableDatabase } from './createKillableDatabase.js'
@@ -25,7 +26,7 @@ export async function openDevice(server, email) {
       return selectSyncRun(device.store.getState()).error
     },
     getStatus: () => device.callEndpoint(syncApi.endpoints.getSyncStatus),
-    createQso: (overrides) => device.callEndpoint(qsoApi.endpoints.createQso, createQsoInput(overrides)),
+    createQso: (overrides) => device.callEndpoint(createQsoEndpoint, createQsoInput(overrides)),
     updateQso: (id, changes) => device.callEndpoint(qsoApi.endpoints.updateQso, { id, changes }),
     deleteQso: (id) => device.callEndpoint(qsoApi.endpoints.setQsoDeleted, { id, deleted: true }),
     /** Stores `qsos` as pending local edits, with the timestamps that they have. */

@@ -34,7 +34,10 @@ const WRITERS_BY_LIST_NAME = {
   }
 }
 
-/** Returns every record with its `version`. A tombstone's content is left out, because devices purge at different times. */
+/**
+ * Returns every record with its `version`.
+ * A tombstone's content is left out, because devices purge at different times.
+ */
 async function readLog(executor) {
   const log = []
   for (const { listName, table } of SYNCED_LISTS) {

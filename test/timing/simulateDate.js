@@ -6,7 +6,10 @@ const REAL_TIMER_APIS = [
   ...['nextTick', 'queueMicrotask', 'hrtime', 'performance', 'requestAnimationFrame', 'cancelAnimationFrame']
 ]
 
-/** Fixes `Date` at `now` in each test of the enclosing block, so that no test depends on the day or crosses midnight. */
+/**
+ * Fixes `Date` at `now` in each test of the enclosing block, so that no test depends on the day or
+ * crosses midnight.
+ */
 export function simulateDate(now) {
   beforeEach(() => {
     jest.useFakeTimers({ now, doNotFake: REAL_TIMER_APIS })

@@ -37,7 +37,8 @@ function parseSpecifier(text) {
 
 /**
  * Splits ADIF text, written in pieces of any size, into `records` of `{ line, tags, otherTags, sourceLength }`.
- * `tags` holds the non-blank values that fields are read from, and `otherTags` those that have no field, by upper-case name.
+ * `tags` holds the non-blank values that fields are read from, and `otherTags` those that have no
+ * field, by upper-case name.
  * A record `isIncomplete` if the file ends inside one of its values, or if another contact starts before its <EOR>.
  */
 export function createAdifTokenizer(encoding) {

@@ -20,7 +20,10 @@ function getNotes(card, segment) {
   ].filter(Boolean)
 }
 
-/** What is written on a `card` (a row of `listCards` or `searchCards`), and its notes if it is listed in a `segment`. */
+/**
+ * What is written on a `card` (a row of `listCards` or `searchCards`), and its notes if it is listed
+ * in a `segment`.
+ */
 export function CardSummary({ card, segment }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()

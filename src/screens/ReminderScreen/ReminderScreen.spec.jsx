@@ -4,8 +4,8 @@ import { createNotificationsStandIn } from '../../../dev/standIns/notifications.
 import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { renderApp } from '../../../test/screens/renderApp.jsx'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { qslApi } from '../../store/qsl/qslApi.js'
-import { qsoApi } from '../../store/qsos/qsoApi.js'
 import { selectReminderSetting } from '../../store/reminder/reminderSlice.js'
 import { updateDisplaySettings } from '../../store/settings/settingsSlice.js'
 
@@ -45,7 +45,7 @@ describe('the notification', () => {
 
   test('counts a newly saved contact', async () => {
     const { store } = await enableReminder()
-    await act(() => store.dispatch(qsoApi.endpoints.createQso.initiate(createQsoInput())))
+    await act(() => store.dispatch(createQsoEndpoint.initiate(createQsoInput())))
     await expectReminderTitle('3 QSL cards to send')
   })
 

@@ -13,7 +13,10 @@ export function useTask() {
 
   useEffect(() => () => controllerRef.current?.abort(), [])
 
-  /** With `isProgressDeferred`, progress appears only once the task reports some, so that the screen does not flicker. */
+  /**
+   * With `isProgressDeferred`, progress appears only once the task reports some, so that the screen does
+   * not flicker.
+   */
   async function runTask(name, createThunk, argument, { isProgressDeferred = false } = {}) {
     if (controllerRef.current) return {}
     controllerRef.current = new AbortController()

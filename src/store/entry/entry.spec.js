@@ -2,6 +2,7 @@ import { createEditForm, MINUTE_MS, validateForm } from '@yamabiko/core'
 
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { createTestEditForm, createTestForm, FORM_NOW_MS, typeValues } from '../../../test/fixtures/createTestForm.js'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { saveStationProfile } from '../settings/settingsSlice.js'
@@ -17,7 +18,7 @@ async function openEntryStore() {
   return {
     ...testStore,
     saveForm: (request) => callEndpoint(entryApi.endpoints.saveForm, { form, nowMs: FORM_NOW_MS, ...request }),
-    createQso: (overrides) => callEndpoint(qsoApi.endpoints.createQso, createQsoInput(overrides)),
+    createQso: (overrides) => callEndpoint(createQsoEndpoint, createQsoInput(overrides)),
     countDayQsos: (timeZone = 'UTC') => callEndpoint(entryApi.endpoints.countDayQsos, { date: '2027-01-09', timeZone })
   }
 }

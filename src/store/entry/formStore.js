@@ -123,7 +123,10 @@ export const {
   requestFocus
 } = formSlice.actions
 
-/** An editor (`time`, `signal`, `qsl`) is also open while it has an error, and `signal` while a frequency is missing. */
+/**
+ * An editor (`time`, `signal`, `qsl`) is also open while it has an error, and `signal` while a
+ * frequency is missing.
+ */
 export function selectIsEditorOpen({ form, errorCodes, openEditor }, editorName) {
   const needsFrequency = editorName === 'signal' && form.values.frequencyMhz === '' && !form.editedQso?.band
   const hasError = Object.keys(errorCodes).some((fieldName) => EDITOR_BY_FIELD[fieldName] === editorName)

@@ -4,13 +4,14 @@ import { grantPremium } from '../../../dev/standIns/entitlements.js'
 import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { createHamlogText } from '../../../test/fixtures/logFiles.js'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { openTransferStore } from '../../../test/store/openTransferStore.js'
 import { listPresets } from '../presets/presetRepository.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { exportApi } from './exportApi.js'
 import { writeExport } from './writeExport.js'
 
-const { createQso, setQsoDeleted } = qsoApi.endpoints
+const { setQsoDeleted } = qsoApi.endpoints
 const { markExported } = exportApi.endpoints
 
 async function readCallsigns({ files: [file] }) {
@@ -131,7 +132,10 @@ describe('export marks', () => {
   test('leave an older contact that arrived during the share for the next export', async () => {
     const { callEndpoint, exportLog } = await openTransferStore({ qsos: [{}] })
     await exportLog({ format: 'hamlog' })
-    await callEndpoint(createQso, createQsoInput({ callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' }))
+    await callEndpoint(
+      createQsoEndpoint,
+      createQsoInput({ callsign: 'JA2OLD', datetimeUtc: '2020-01-01T00:00:00.000Z' })
+    )
     await callEndpoint(markExported, 'hamlog')
     expect(await readCallsigns(await exportLog({ format: 'hamlog', isUnexportedOnly: true }))).toEqual(['JA2OLD'])
   })
@@ -153,7 +157,7 @@ describe('export marks', () => {
     await exportLog({ format: 'csv' })
     await callEndpoint(markExported, 'csv')
     await callEndpoint(setQsoDeleted, { id: qsos[0].id, deleted: true })
-    await callEndpoint(createQso, createQsoInput({ callsign: 'JA2QRB' }))
+    await callEndpoint(createQsoEndpoint, createQsoInput({ callsign: 'JA2QRB' }))
     expect(await callEndpoint(exportApi.endpoints.getExportCounts, 'csv')).toEqual({ qsoCount: 1, unexportedCount: 1 })
   })
 })

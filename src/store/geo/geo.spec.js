@@ -3,6 +3,7 @@ import { addMilliseconds, isApproximateDistance } from '@yamabiko/core'
 import { LOCATION_SCENARIOS } from '../../../dev/standIns/location.js'
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { startTestServer } from '../../../test/server/startTestServer.js'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { openTestStore } from '../../../test/store/openTestStore.js'
 import { qsoApi } from '../qsos/qsoApi.js'
 import { getQso } from '../qsos/qsoRepository.js'
@@ -34,8 +35,7 @@ async function openDevice(overrides) {
   const device = await openTestStore({ config: { apiUrl: server.url }, ...overrides })
   return {
     ...device,
-    saveQso: (fields) =>
-      device.callEndpoint(qsoApi.endpoints.createQso, createQsoInput({ myQth: '35.68,139.76', ...fields })),
+    saveQso: (fields) => device.callEndpoint(createQsoEndpoint, createQsoInput({ myQth: '35.68,139.76', ...fields })),
     async geocodeSavedQso({ id }) {
       await device.store.dispatch(geocodeQso(id))
       return getQso(device.database, id)

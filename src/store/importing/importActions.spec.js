@@ -1,9 +1,9 @@
 import { createDistinctInputs } from '../../../test/fixtures/createDistinctInputs.js'
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { createHamlogText } from '../../../test/fixtures/logFiles.js'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { openTransferStore } from '../../../test/store/openTransferStore.js'
 import { listPresets } from '../presets/presetRepository.js'
-import { qsoApi } from '../qsos/qsoApi.js'
 import { qsoTable } from '../qsos/qsoRepository.js'
 import { TASK_PAGE_SIZE } from '../tasks.js'
 import { addRowsWithDifferentMode, importLog, undoImport } from './importActions.js'
@@ -62,7 +62,7 @@ describe('importLog', () => {
   test('skips a contact that was stored after the preview', async () => {
     const { store, previewFile, callEndpoint } = await openTransferStore()
     const preview = await previewFile(createHamlogText([{}]))
-    await callEndpoint(qsoApi.endpoints.createQso, createQsoInput())
+    await callEndpoint(createQsoEndpoint, createQsoInput())
     expect(getCounts(await store.dispatch(importLog({ preview })))).toEqual({ added: 0, skipped: 1, failed: 0 })
   })
 
@@ -139,7 +139,7 @@ describe('undoImport', () => {
   test('retains a created preset that another contact now uses', async () => {
     const { store, database, importFile, callEndpoint } = await openTransferStore()
     const report = await importFile(CSV_WITH_RADIO)
-    await callEndpoint(qsoApi.endpoints.createQso, createQsoInput({ radioPresetId: report.addedPresetIds[0] }))
+    await callEndpoint(createQsoEndpoint, createQsoInput({ radioPresetId: report.addedPresetIds[0] }))
     await store.dispatch(undoImport(report))
     expect(await listPresets(database)).toMatchObject([{ name: 'FT-818' }])
   })

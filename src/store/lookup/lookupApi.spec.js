@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '@yamabiko/core'
 
 import { createQsoInput } from '../../../test/fixtures/createQsoInput.js'
 import { setUpLookupServer } from '../../../test/lookup/setUpLookupServer.js'
+import { createQsoEndpoint } from '../../../test/store/createQsoEndpoint.js'
 import { openTestStore } from '../../../test/store/openTestStore.js'
 import { waitUntil } from '../../../test/timing/waitUntil.js'
 import { qsoApi } from '../qsos/qsoApi.js'
@@ -68,7 +69,7 @@ describe('device cache', () => {
   })
 
   test('deletes expired entries unless a card to the station is queued', async () => {
-    await device.callEndpoint(qsoApi.endpoints.createQso, createQsoInput({ callsign: 'JA0QRH/1' }))
+    await device.callEndpoint(createQsoEndpoint, createQsoInput({ callsign: 'JA0QRH/1' }))
     await lookUpStation('JA0QRH')
     await lookUpStation('JA1ABC')
     await setCacheAge(8)
@@ -105,12 +106,12 @@ describe('lookUpStation', () => {
   })
 
   test('does not keep a saved contact out of the lists while it is pending', async () => {
-    const { countStationQsos, createQso } = qsoApi.endpoints
+    const { countStationQsos } = qsoApi.endpoints
     await device.store.dispatch(countStationQsos.initiate('JA1ABC'))
     const resumeResponses = server.mic.pauseResponses()
     const pendingLookup = lookUpStation('JA1ABC')
 
-    await device.callEndpoint(createQso, createQsoInput())
+    await device.callEndpoint(createQsoEndpoint, createQsoInput())
     await waitUntil(() => countStationQsos.select('JA1ABC')(device.store.getState()).data === 1)
     resumeResponses()
 

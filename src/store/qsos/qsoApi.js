@@ -1,6 +1,6 @@
 import { createReadQuery, createWriteQuery, CURSOR_PAGING, storeApi } from '../apis/storeApi.js'
 import { listQsos } from './qsoPages.js'
-import { countStationQsos, getQso, insertQso, qsoTable, updateQso } from './qsoRepository.js'
+import { countStationQsos, getQso, qsoTable, updateQso } from './qsoRepository.js'
 
 export const qsoApi = storeApi.injectEndpoints({
   endpoints: (build) => ({
@@ -11,7 +11,6 @@ export const qsoApi = storeApi.injectEndpoints({
     }),
     getQso: build.query({ query: createReadQuery(getQso), providesTags: ['Qso'] }),
     countStationQsos: build.query({ query: createReadQuery(countStationQsos), providesTags: ['Qso'] }),
-    createQso: build.mutation({ query: createWriteQuery(insertQso), invalidatesTags: ['Qso'] }),
     updateQso: build.mutation({ query: createWriteQuery(updateQso), invalidatesTags: ['Qso'] }),
     setQsoDeleted: build.mutation({
       query: createWriteQuery((transaction, { id, deleted }) => qsoTable.setDeleted(transaction, [id], deleted)),

@@ -12,7 +12,10 @@ function requestSignInCode({ backend, getState }, email) {
   return backend.sendRequest({ method: 'POST', path: '/auth/code', body })
 }
 
-/** Signs in with a verified session. The token is stored last, so an interrupted sign-in leaves the device signed out. */
+/**
+ * Signs in with a verified session.
+ * The token is stored last, so an interrupted sign-in leaves the device signed out.
+ */
 async function saveSession({ database, credentialStorage, dispatch }, { accountId, token, email }) {
   dispatch(cancelRun())
   await database.runTransaction(async (transaction) => {

@@ -7,7 +7,8 @@ const SCREEN_REFRESH_INTERVAL_MS = 10_000
 
 /**
  * Returns the context through which one sync run reaches the server, the database and the screens.
- * Once the run is cancelled, its requests and transactions reject, so a late reply cannot touch another account's state.
+ * Once the run is cancelled, its requests and transactions reject, so a late reply cannot touch
+ * another account's state.
  */
 export function createSyncRun({ dispatch, getState, database, backend, config, token }) {
   const staleTags = new Set()

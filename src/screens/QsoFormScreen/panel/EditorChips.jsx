@@ -30,7 +30,7 @@ function EditorChip({ editorName, label, ...chipProps }) {
   )
 }
 
-function TimeChip() {
+function TimestampChip() {
   const { formatShortDate } = useFormatters()
   const nowMs = useClock()
   const timeZone = useFormSelector((state) => state.form.timeZone)
@@ -63,7 +63,7 @@ export function EditorChips() {
   const Row = useEditedQso() ? WrappingRow : ChipScroller
   return (
     <Row>
-      <TimeChip />
+      <TimestampChip />
       <SignalChip />
       <QslChip />
     </Row>

@@ -5,7 +5,8 @@ import { fetchAddress, fetchWeather, getPositionFields, locateDevice } from '../
 
 /**
  * Returns `fillFields`, which passes the position, the address and the weather to `onFill` as each arrives, and its
- * progress: `isLocating`, `failure`, `position`, and `addressStatus` and `weatherStatus` (`loading`, `filled`, `failed`).
+ * progress: `isLocating`, `failure`, `position`, and `addressStatus` and `weatherStatus` (`loading`,
+ * `filled`, `failed`).
  */
 export function useLocationFill({ qth, onFill }) {
   const dispatch = useDispatch()
