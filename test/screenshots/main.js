@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs'
+import { availableParallelism } from 'node:os'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 
@@ -8,6 +9,7 @@ import { runScenario } from './runScenario.js'
 const SCENARIO_DIRECTORY_URL = new URL('scenarios/', import.meta.url)
 const PHONE_WIDTHS = [390, 320]
 const TABLET_WIDTH = 820
+const MAX_HOST_COUNT = 4
 
 /** Each named export of a scenario file is one scenario, with the id `<file name>/<export name>`. */
 async function loadScenarios() {
@@ -31,15 +33,24 @@ const matchesFilters = ({ id }) => filters.length === 0 || filters.some((filter)
 const scenarios = (await loadScenarios()).filter(matchesFilters)
 if (scenarios.length === 0) throw new Error(`No scenario file or export starts with ${filters.join(' or ')}`)
 
-const host = await startBrowserHost()
-try {
-  for (const scenario of scenarios) {
-    console.log(scenario.id)
+/** Takes scenarios from the shared queue `scenarios` until it is empty. */
+async function runQueuedScenarios(host) {
+  while (scenarios.length > 0) {
+    const scenario = scenarios.shift()
     const { sheetPaths, problems } = await runScenario(host, scenario, variants)
+    console.log(scenario.id)
     for (const sheetPath of sheetPaths) console.log(`  ${path.relative('', sheetPath)}`)
     for (const problem of problems) console.log(`  FAILED ${problem}`)
     if (problems.length > 0) process.exitCode = 1
   }
+}
+
+// Scenarios change their server's state, so each concurrent one has its own host.
+const hostCount = Math.min(scenarios.length, availableParallelism(), MAX_HOST_COUNT)
+const hosts = []
+try {
+  while (hosts.length < hostCount) hosts.push(await startBrowserHost())
+  await Promise.all(hosts.map(runQueuedScenarios))
 } finally {
-  await host.close()
+  await Promise.all(hosts.map((host) => host.close()))
 }

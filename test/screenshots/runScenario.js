@@ -25,10 +25,10 @@ async function captureVariants(page, { directory, language, widths }) {
   const images = []
   const violations = []
   await page.mouse.move(0, 0)
-  for (const colorScheme of ['light', 'dark']) {
-    await page.emulateMedia({ colorScheme })
-    for (const width of widths) {
-      await page.setViewportSize(getViewport(width))
+  for (const width of widths) {
+    await page.setViewportSize(getViewport(width))
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme })
       await waitForLayout(page)
       const name = `${language}-${colorScheme}-${width}`
       images.push({ width, png: await page.screenshot({ path: `${directory}/${name}.png` }) })
