@@ -138,7 +138,7 @@ export async function showEdit({ openApp, captureState }) {
     callsign: 'JE3ABC/3',
     frequencyMhz: null,
     band: '40m',
-    rstSent: '59+',
+    rstSent: '59+20',
     name: 'Maximilian Alexander Montgomery-Featherstonehaugh',
     theirQth: '京都府相楽郡南山城村 道の駅お茶の京都みなみやましろ村',
     theirAreaCode: '22008',
@@ -158,4 +158,31 @@ export async function showReadError({ openApp, captureState }) {
   await callService('database', 'setFault', 'read')
   await pressButton(t('log.empty.add'))
   await captureState('read-error')
+}
+
+export async function showPickers({ openApp, captureState }) {
+  const { t, pressButton, getField } = await openFormInApp(await openApp())
+  await pressButton(t('entry.showAllOptions', { label: t('common.fields.band') }))
+  await captureState('all-bands')
+
+  await pressButton(t('entry.editors.time'))
+  await getField('entry.fields.date', { timeZone: 'UTC' }).fill(`${new Date().getFullYear() + 1}-12-31`)
+  await getField('entry.fields.time').fill('0932')
+  await captureState('future-time')
+
+  await pressButton(t('common.openClock', { label: t('entry.fields.time') }))
+  await captureState('time-picker')
+}
+
+export async function showStationHistory({ openApp, captureState }) {
+  const { page, t, pressButton, callsignField, queryDatabase } = await openFormInApp(await openApp(createSeed()))
+  await callsignField.fill('JE3ABC')
+  await pressButton(new RegExp(t('entry.station.callArea', { callArea: 3 })))
+  await page.getByText(t('log.history.title', { callsign: 'JE3ABC' })).waitFor()
+  await captureState('station-history')
+
+  await queryDatabase('DELETE FROM qsos')
+  await pressButton(/京都府宇治市/)
+  await page.getByText(t('detail.missing.message')).waitFor()
+  await captureState('deleted-contact')
 }
