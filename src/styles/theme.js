@@ -7,9 +7,9 @@ const SLAB_FONT = { fontFamily: 'RobotoSlab-SemiBold' }
 const MONO_FONT = { fontFamily: 'RobotoMono-Regular' }
 const MONO_BOLD_FONT = { fontFamily: 'RobotoMono-Bold' }
 
-const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
+const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
 const RADII = { sm: 6, md: 10, lg: 16, full: 999 }
-const SIZES = { touchTarget: 48, maxContentWidth: 720, maxDialogWidth: 480, bottomBarHeight: 72 }
+const SIZES = { touchTarget: 48, maxContentWidth: 720, maxDialogWidth: 480, headerHeight: 56, bottomBarHeight: 72 }
 
 function createTypography(paperTheme, language) {
   const systemFont = { fontFamily: paperTheme.fonts.default.fontFamily }
@@ -32,12 +32,18 @@ function createTypography(paperTheme, language) {
   }
 }
 
+/** Enlarges the variants that the date and time pickers use for day numbers, the month and the title. */
+function createPickerFonts({ fonts }) {
+  return { ...fonts, bodySmall: fonts.bodyLarge, titleSmall: fonts.titleMedium, labelMedium: fonts.titleMedium }
+}
+
 /** Returns the Paper theme extended with the app's tokens: `typography`, `spacing`, `radii` and `sizes`. */
 export function createTheme({ isDark, language }) {
   const paperTheme = isDark ? MD3DarkTheme : MD3LightTheme
   return {
     ...paperTheme,
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
+    fonts: createPickerFonts(paperTheme),
     typography: createTypography(paperTheme, language),
     spacing: SPACING,
     radii: RADII,

@@ -25,24 +25,27 @@ export function BottomSheet({ title, footer, isFullHeight = false, onDismiss, ch
           <IconButton icon="close" label={t('common.close')} onPress={onDismiss} />
         </View>
         {children}
-        {footer}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalLayer>
   )
 }
 
 const createStyles = ({ colors, spacing, sizes }) => ({
-  layer: { alignItems: 'center', justifyContent: 'flex-end', paddingTop: spacing.xxl },
+  layer: { alignItems: 'center', justifyContent: 'flex-end', paddingTop: sizes.headerHeight },
   sheet: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     maxHeight: '100%',
     borderTopLeftRadius: spacing.xl,
     borderTopRightRadius: spacing.xl,
+    // In the dark theme, the backdrop alone does not show the sheet's edge.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
     backgroundColor: colors.background,
     overflow: 'hidden'
   },
   fullHeightSheet: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1 }
+  title: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider }
 })

@@ -17,7 +17,10 @@ export function Notice({ tone = 'warning', icon, title, message, action, onPress
   const Container = onPress ? Touchable : View
   const containerProps = onPress ? { onPress } : { role: tone === 'error' ? 'alert' : 'status', 'aria-live': 'polite' }
   return (
-    <Container {...containerProps} style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <Container
+      {...containerProps}
+      style={[styles.notice, onPress && styles.pressableNotice, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon ?? ICON_BY_TONE[tone] ?? 'information-outline'} color={foreground} />
       <View style={styles.texts}>
         {Boolean(title) && (
@@ -46,13 +49,14 @@ export function Notice({ tone = 'warning', icon, title, message, action, onPress
 const createStyles = ({ spacing, radii, sizes }) => ({
   notice: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.lg
   },
-  texts: { flex: 1 },
+  pressableNotice: { alignItems: 'center' },
+  texts: { flex: 1, alignSelf: 'center' },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

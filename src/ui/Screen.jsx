@@ -63,7 +63,12 @@ const createStyles = ({ colors, spacing, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   header: { backgroundColor: colors.header },
-  titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.headerHeight,
+    paddingHorizontal: spacing.xs
+  },
   title: { flex: 1, paddingHorizontal: spacing.sm },
   titleAtEdge: { paddingLeft: spacing.md },
   body: { flex: 1 },

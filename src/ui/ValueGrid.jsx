@@ -30,6 +30,7 @@ export function ValueGrid({ items }) {
 
 const createStyles = ({ spacing }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.sm },
-  cell: { width: '50%', paddingRight: spacing.sm },
+  // A value that does not fit half of the row takes a whole row.
+  cell: { minWidth: '50%', maxWidth: '100%', paddingRight: spacing.sm },
   wideCell: { width: '100%' }
 })

@@ -17,7 +17,7 @@ export function FailureScreen({ titleKey, messageKey, detail, onRetry }) {
           {t('common.appName')}
         </Text>
       </View>
-      <EmptyState icon="database-alert-outline" tone="error" title={t(titleKey)} message={t(messageKey)}>
+      <EmptyState icon="alert-circle-outline" tone="error" title={t(titleKey)} message={t(messageKey)}>
         <Button label={t('common.retry')} onPress={onRetry} />
         <Text selectable variant="monoSmall" color="secondaryText" isCentered style={styles.detail}>
           {detail}

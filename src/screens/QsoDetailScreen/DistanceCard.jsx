@@ -32,9 +32,10 @@ const createStyles = ({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md
   },
-  path: { flex: 1, minWidth: 120 }
+  path: { maxWidth: '100%' }
 })

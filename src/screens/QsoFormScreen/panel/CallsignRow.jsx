@@ -14,7 +14,7 @@ import { useSuggestions } from '../hooks/useStationQueries.js'
 const CHARACTER_WIDTH = 13.5
 const FIELD_PADDING = 26
 const MIN_CALLSIGN_COLUMNS = 8
-const REPORT_COLUMNS = 3.4
+const MIN_REPORT_COLUMNS = 3.4
 
 /** Returns the width of a CodeField that shows `columnCount` characters. */
 function useFieldWidth(columnCount) {
@@ -54,7 +54,9 @@ function ReportField({ fieldName, nextFieldName }) {
   const isNew = !useEditedQso()
   const isActive = useFormSelector((state) => state.activeFieldName === fieldName)
   const defaultReport = getDefaultReport(useFieldValue('mode'))
-  const widthStyle = { width: useFieldWidth(REPORT_COLUMNS) }
+  const text = useFieldValue(fieldName)
+  // An imported report may be longer, such as 59+20.
+  const widthStyle = { width: useFieldWidth(Math.max(text.length, MIN_REPORT_COLUMNS)) }
   return (
     <CodeField
       fieldName={fieldName}
@@ -102,6 +104,6 @@ const createStyles = ({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   // With `flexShrink` too, Yoga would ignore the `flexBasis` of the row's only flexible child and never wrap.
   callsign: { flexGrow: 1, maxWidth: '100%' },
-  reports: { flexDirection: 'row', gap: spacing.sm },
+  reports: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', gap: spacing.sm },
   error: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs }
 })
