@@ -61,7 +61,7 @@ describe('the Awards screen', () => {
 
   test('offers to log a contact when the log is empty', async () => {
     await openAwards([])
-    expect(await findButton('Log a contact')).toBeOnTheScreen()
+    expect(await findButton('Add contact')).toBeOnTheScreen()
   })
 
   test('shows a failed read as an error, not as zero progress', async () => {
