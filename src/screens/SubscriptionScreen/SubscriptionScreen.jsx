@@ -78,6 +78,6 @@ export function SubscriptionScreen({ navigation }) {
 }
 
 const createStyles = ({ spacing }) => ({
-  heading: { flexGrow: 1, justifyContent: 'center', padding: spacing.md },
+  heading: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   terms: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, marginBottom: -spacing.xl }
 })

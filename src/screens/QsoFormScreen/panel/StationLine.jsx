@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { getCallArea, resolveCountry, validateCallsign } from '@yamabiko/core'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { joinSummary } from '../../../i18n/createFormatters.js'
 import { fillFields } from '../../../store/entry/formStore.js'
@@ -14,6 +14,8 @@ import { useCallsign, useFormDispatch } from '../hooks/formHooks.js'
 import { useStationHistoryQuery } from '../hooks/useStationQueries.js'
 import { StationPills } from './StationPills.jsx'
 
+const MIN_SUMMARY_WIDTH = 150
+
 function StationSummary({ callsign }) {
   const styles = useStyles(createStyles)
   const { t } = useTranslation()
@@ -24,13 +26,14 @@ function StationSummary({ callsign }) {
   const callArea = getCallArea(callsign)
   const hasHistory = historyQuery.isError || historyQuery.data?.qsoCount > 0
   const Container = hasHistory ? Touchable : View
+  const widthStyle = { flexBasis: MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale }
   const linkProps = {
     accessibilityHint: t('entry.station.showHistory'),
     onPress: () => navigation.navigate('StationHistory', { callsign })
   }
 
   return (
-    <Container accessible {...(hasHistory && linkProps)} style={styles.summary}>
+    <Container accessible {...(hasHistory && linkProps)} style={[styles.summary, widthStyle]}>
       <View style={styles.countryRow}>
         <Text variant="bodyStrong" style={styles.country}>
           {joinSummary([
@@ -82,8 +85,8 @@ export function StationLine() {
 }
 
 const createStyles = ({ spacing, radii, sizes }) => ({
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  summary: { flex: 1, gap: spacing.xs, minHeight: sizes.touchTarget, borderRadius: radii.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  summary: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs, minHeight: sizes.touchTarget, borderRadius: radii.sm },
   countryRow: { flexDirection: 'row', alignItems: 'center' },
   country: { flexShrink: 1 }
 })

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import { joinSummary } from '../../../i18n/createFormatters.js'
 import { pickSuggestion } from '../../../store/entry/formStore.js'
@@ -8,6 +8,8 @@ import { Icon, Pill, Text, Touchable } from '../../../ui/index.js'
 import { useFormatters } from '../../hooks/useFormatters.js'
 import { useBand, useCallsign, useFormDispatch } from '../hooks/formHooks.js'
 import { useSuggestions } from '../hooks/useStationQueries.js'
+
+const MIN_TEXTS_WIDTH = 140
 
 /** Shows the one fact that matters most when deciding whether to call the station. */
 function SuggestionPill({ history }) {
@@ -26,11 +28,12 @@ function SuggestionRow({ suggestion, matchedText }) {
   const { callsign, name, theirQth, theirAreaCode, history } = suggestion
   const matchIndex = callsign.lastIndexOf(matchedText)
   const summary = joinSummary([name, theirQth ?? theirAreaCode])
+  const widthStyle = { flexBasis: MIN_TEXTS_WIDTH * useWindowDimensions().fontScale }
   return (
     <Touchable style={styles.row} onPress={() => dispatch(pickSuggestion(suggestion))}>
       <Icon name="history" />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, widthStyle]}>
           <Text variant="monoStrong" color="secondaryText">
             {callsign.slice(0, matchIndex)}
             <Text variant="monoStrong">{matchedText}</Text>
@@ -75,5 +78,5 @@ const createStyles = ({ colors, spacing }) => ({
     backgroundColor: colors.surface
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  texts: { flexGrow: 1, flexBasis: 140 }
+  texts: { flexGrow: 1, maxWidth: '100%' }
 })
