@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { Menu, useTheme } from 'react-native-paper'
 
 import { Icon } from './Icon.jsx'
@@ -9,7 +10,8 @@ import { useBackButton } from './useBackButton.js'
 /** The header's menu of further actions. Each of `items` is `{ icon, label, isDestructive, onPress }`. */
 export function OverflowMenu({ items }) {
   const { t } = useTranslation()
-  const { colors } = useTheme()
+  const { colors, radii } = useTheme()
+  const { width: windowWidth } = useWindowDimensions()
   const [isOpen, setIsOpen] = useState(false)
   // Paper's own handler does not consume the press, which would also leave the screen.
   useBackButton(isOpen, () => setIsOpen(false))
@@ -27,7 +29,10 @@ export function OverflowMenu({ items }) {
 
   return (
     <Menu
+      // Menu measures its anchor only when it opens, and a rotation moves the anchor.
+      key={windowWidth}
       visible
+      contentStyle={{ borderRadius: radii.md }}
       anchorPosition="bottom"
       // An edge-to-edge window already measures the anchor from the top of the screen.
       statusBarHeight={0}

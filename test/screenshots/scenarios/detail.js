@@ -1,6 +1,6 @@
 import { EXAMPLE_LOG, LONG_TEXT_QSO } from '../exampleLog.js'
 
-export async function showActions({ openApp, captureState }) {
+export async function showContact({ openApp, captureState }) {
   const { page, t, pressButton } = await openApp(EXAMPLE_LOG)
   await pressButton(/JH3QRA/)
   await page.getByText(t('detail.qsl.markSent')).waitFor()
@@ -9,8 +9,11 @@ export async function showActions({ openApp, captureState }) {
   await pressButton(t('common.moreActions'))
   await page.getByRole('menuitem', { name: t('common.delete') }).waitFor()
   await captureState('menu')
+}
 
-  // A capture resizes the window, which closes the menu.
+export async function showActions({ openApp, captureState }) {
+  const { page, t, pressButton } = await openApp(EXAMPLE_LOG)
+  await pressButton(/JH3QRA/)
   await pressButton(t('common.moreActions'))
   await page.getByRole('menuitem', { name: t('common.addToBlacklist') }).click()
   await page.getByRole('textbox', { name: t('settings.blacklist.reason') }).fill('QRM')
