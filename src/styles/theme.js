@@ -32,9 +32,9 @@ function createTypography(paperTheme, language) {
   }
 }
 
-/** Enlarges the variants that the date and time pickers use for day numbers, the month and the title. */
-function createPickerFonts({ fonts }) {
-  return { ...fonts, bodySmall: fonts.bodyLarge, titleSmall: fonts.titleMedium, labelMedium: fonts.titleMedium }
+/** Enlarges the variants that the calendar uses for its days and its month. */
+function createCalendarFonts({ fonts }) {
+  return { ...fonts, bodySmall: fonts.bodyLarge, titleSmall: fonts.titleMedium }
 }
 
 /** Returns the Paper theme extended with the app's tokens: `typography`, `spacing`, `radii` and `sizes`. */
@@ -43,7 +43,7 @@ export function createTheme({ isDark, language }) {
   return {
     ...paperTheme,
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
-    fonts: createPickerFonts(paperTheme),
+    fonts: createCalendarFonts(paperTheme),
     typography: createTypography(paperTheme, language),
     spacing: SPACING,
     radii: RADII,

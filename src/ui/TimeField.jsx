@@ -1,20 +1,18 @@
 import { parseTypedTime } from '@yamabiko/core'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TimePickerModal } from 'react-native-paper-dates'
 
 import { PickerField } from './PickerField.jsx'
-import './registerPickerTranslations.js'
+import { TimePickerSheet } from './TimePickerSheet.jsx'
 
 /** A time that is typed (`0932`, `9:32`) or chosen on a clock. `value` is the text; `parseTypedTime` reads it. */
 export function TimeField({ label, value, onChangeText, ...fieldProps }) {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  const [hours, minutes] = (parseTypedTime(value) ?? '00:00').split(':').map(Number)
 
-  function selectTime(selection) {
+  function selectTime(time) {
     setIsPickerOpen(false)
-    onChangeText(parseTypedTime(`${selection.hours % 24}:${selection.minutes}`))
+    onChangeText(time)
   }
 
   return (
@@ -33,15 +31,9 @@ export function TimeField({ label, value, onChangeText, ...fieldProps }) {
         {...fieldProps}
       />
       {isPickerOpen && (
-        <TimePickerModal
-          visible
-          use24HourClock
-          locale={i18n.language}
-          label={label}
-          hours={hours}
-          minutes={minutes}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
+        <TimePickerSheet
+          title={label}
+          initialTime={parseTypedTime(value) ?? '00:00'}
           onConfirm={selectTime}
           onDismiss={() => setIsPickerOpen(false)}
         />
