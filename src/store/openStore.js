@@ -1,5 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit'
-import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist'
 
 import { createBackendClient } from './apis/createBackendClient.js'
 import { remoteApi, storeApi } from './apis/storeApi.js'
@@ -31,6 +31,24 @@ async function createPersistedReducer(storage, onWriteError) {
 }
 
 /**
+ * Restores the persisted slices, then writes each change at once. redux-persist alone would wait for a timer,
+ * which Android does not run in the background, where the app may be killed.
+ */
+async function startPersisting(store) {
+  let persistor
+  await new Promise((resolve) => {
+    persistor = persistStore(store, null, resolve)
+  })
+  let writtenState = store.getState()
+  store.subscribe(() => {
+    const state = store.getState()
+    if (PERSISTED_SLICES.every(({ name }) => state[name] === writtenState[name])) return
+    writtenState = state
+    persistor.flush()
+  })
+}
+
+/**
  * Opens the database, restores the persisted slices and returns the Redux store.
  * Thunks and endpoints receive `services`, with `database` serialized and migrated, and with the `backend` client.
  */
@@ -48,12 +66,12 @@ export async function openStore(services) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { ...services, database, backend } },
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] }
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] }
       }).concat(storeApi.middleware, remoteApi.middleware)
   })
 
   store.dispatch(setDeviceLanguage(services.locale.getLanguage()))
   services.network.subscribe((isOnline) => store.dispatch(setIsOnline(isOnline)))
-  await new Promise((resolve) => persistStore(store, null, resolve))
+  await startPersisting(store)
   return store
 }

@@ -4,11 +4,10 @@ import { waitUntil } from '../../test/timing/waitUntil.js'
 import { selectPersistError } from './device/deviceSlice.js'
 import { selectLanguage, selectTimeZone, updateDisplaySettings } from './settings/settingsSlice.js'
 
-test('settings survive a restart', async () => {
+test('a setting survives an immediate restart', async () => {
   const storage = createMemoryStorage()
   const { store: previousStore } = await openTestStore({ storage })
   previousStore.dispatch(updateDisplaySettings({ timeZone: 'JST' }))
-  await waitUntil(async () => (await storage.getItem('state'))?.includes('JST'))
   const { store } = await openTestStore({ storage })
   expect(selectTimeZone(store.getState())).toBe('JST')
 })
