@@ -21,7 +21,9 @@ export function RejectionsCard({ status: { rejectedCount, rejections } }) {
   /** A `reason` is `<field name>: <English message>`. */
   function describeReason(reason) {
     if (reason === OVERSIZED_RECORD_REASON) return t('sync.rejected.tooLarge')
-    return t('sync.rejected.invalid', { fieldName: reason.split(':')[0] })
+    const [fieldName] = reason.split(':')
+    const fieldLabel = t(`importing.fields.${fieldName}`, { defaultValue: fieldName })
+    return t('sync.rejected.invalid', { fieldLabel })
   }
 
   return (

@@ -111,6 +111,7 @@ export async function showRecordProblems({ openApp, captureState, language, serv
   await pressDialogButton(app, 'sync.duplicates.merge')
   await waitForMessage(app, 'sync.duplicates.merged', { count: 1 })
   await getVisibleText(app, app.t('sync.rejected.title', { count: 2 })).evaluate((title) => title.scrollIntoView())
+  await app.page.getByText(app.t('sync.rejected.invalid', { fieldLabel: app.t('common.fields.mode') })).waitFor()
   await captureState('rejected')
 }
 
