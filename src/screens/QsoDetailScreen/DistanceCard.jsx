@@ -13,14 +13,16 @@ export function DistanceCard({ qso }) {
   const formatters = useFormatters()
   const myLocation = qso.myQth ?? qso.myGrid
   const theirLocation = qso.theirQth ?? qso.theirGrid
+  const distanceLabel = getDistanceLabel(qso, t, formatters)
+  const hasPath = Boolean(distanceLabel && myLocation && theirLocation)
   return (
     <Card style={styles.card}>
       <QsoMap qso={qso} />
       <View accessible style={styles.caption}>
         <Text variant="caption" color="secondaryText" numberOfLines={3} style={styles.path}>
-          {myLocation && theirLocation ? `${myLocation} → ${theirLocation}` : t('common.fields.distance')}
+          {hasPath ? `${myLocation} → ${theirLocation}` : t('common.fields.distance')}
         </Text>
-        <Text variant="monoStrong">{getDistanceLabel(qso, t, formatters) ?? MISSING_VALUE}</Text>
+        <Text variant="monoStrong">{distanceLabel ?? MISSING_VALUE}</Text>
       </View>
     </Card>
   )
