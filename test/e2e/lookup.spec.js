@@ -1,3 +1,4 @@
+import { createFormDriver } from '../browser/createFormDriver.js'
 import { startQso, submitLookup } from '../browser/lookupSteps.js'
 import { waitUntil } from '../timing/waitUntil.js'
 import { openApp, server } from './openApp.js'
@@ -139,4 +140,17 @@ describe('lookup on the QSO form', () => {
 
     expect(await app.page.getByText(/The bureau/).allInnerTexts()).toEqual(['The bureau forwards cards via JA3QRG'])
   })
+})
+
+test('saving a contact that a lookup started returns to the log', async () => {
+  const app = await openApp()
+  const form = createFormDriver(app)
+  await submitLookup(app, 'JA1ABC')
+  await app.pressButton('New QSO with this callsign')
+  await form.enterSignal('7.025', 'CW')
+
+  await form.pressSave()
+  await form.callsignField.waitFor({ state: 'hidden' })
+
+  expect(await app.page.getByRole('tab', { selected: true }).getAttribute('aria-label')).toBe('Log')
 })

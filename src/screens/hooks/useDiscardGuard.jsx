@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useCallback, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -6,7 +6,8 @@ import { ConfirmDialog } from '../../ui/index.js'
 
 /**
  * While `hasUnsavedChanges`, asks before the screen is left by any means, and calls `onDiscard` if the user agrees.
- * Returns the `discardDialog` to render, and `leaveScreen`, which goes back without asking after a save.
+ * Returns the `discardDialog` to render, and `leaveScreen(action)`, which leaves without asking after a save.
+ * Without a navigation `action`, it goes back.
  */
 export function useDiscardGuard(hasUnsavedChanges, onDiscard) {
   const { t } = useTranslation()
@@ -19,11 +20,14 @@ export function useDiscardGuard(hasUnsavedChanges, onDiscard) {
     else setBlockedAction(data.action)
   })
 
-  const leaveScreen = useCallback(() => {
-    if (isLeavingRef.current) return
-    isLeavingRef.current = true
-    navigation.goBack()
-  }, [navigation])
+  const leaveScreen = useCallback(
+    (action = CommonActions.goBack()) => {
+      if (isLeavingRef.current) return
+      isLeavingRef.current = true
+      navigation.dispatch(action)
+    },
+    [navigation]
+  )
 
   function discardChanges() {
     setBlockedAction(null)
