@@ -15,7 +15,9 @@ async function startBackend() {
     return url
   } catch (error) {
     const cause = isDatabaseUnavailable(error) ? 'PostgreSQL is unreachable' : 'The server did not start'
-    console.log(`${cause} (${error.message || error.code}), so the app runs offline.`)
+    // node-pg-migrate appends a stack trace to its messages.
+    const detail = error.message.split('\n')[0] || error.code
+    console.log(`${cause} (${detail}), so the app runs offline.`)
     return null
   }
 }
